@@ -1,0 +1,1 @@
+"""Accounts and entitlements API for the Fanfare app."""

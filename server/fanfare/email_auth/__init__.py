@@ -1,0 +1,1 @@
+"""Sign-in with a single-use code sent by email."""

@@ -1,0 +1,1 @@
+"""Tiers, the trial flag and their live updates."""

@@ -1,0 +1,1 @@
+"""Session tokens: issuing, authentication and revocation."""
