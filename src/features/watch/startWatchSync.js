@@ -1,0 +1,3 @@
+export function startWatchSync(store, { watchConnection }) {
+  return watchConnection.addListener(() => {});
+}
