@@ -1,0 +1,76 @@
+import { memoizeByKey } from './memoizeByKey';
+import { sortByTitle } from './songSorting';
+import { readTextTag } from './songTags';
+import { foldText, hasOnlyPlainWords, removePunctuation, spellWords } from './textFolding';
+
+// Search text has one line for each spelling of a tag, and a space before every word. One
+// `includes` call therefore tests for a prefix of any spelling, or for a prefix of any word.
+const WORD_START = ' ';
+const LINE_START = `\n${WORD_START}`;
+
+// Punctuation that people type between words, as in "Thunderstruck - AC/DC".
+const SEPARATOR_TOKEN = /^[-–—()[\]"“”'.,:;/|·&+]+$/;
+
+const RANKS = { titlePrefix: 0, titlePhrase: 1, tagPhrase: 2, wordPrefixes: 3, substrings: 4 };
+
+function buildSearchText(tag) {
+  const foldedText = foldText(readTextTag(tag) ?? '');
+  const spellings = hasOnlyPlainWords(foldedText)
+    ? [foldedText]
+    : [...new Set([spellWords(foldedText), removePunctuation(foldedText), foldedText])];
+  // "Guns N' Roses" is also typed "guns and roses".
+  if (spellings[0].includes(' n ')) {
+    spellings.push(spellings[0].replace(/ n /g, ' and '));
+  }
+  return LINE_START + spellings.join(LINE_START);
+}
+
+/** Splits a query into words. A token with no letter or digit, such as `!!!`, matches literally. */
+function parseQuery(query) {
+  const tokens = foldText(query).split(' ').filter(Boolean);
+  const wordTokens = tokens.filter(token => !SEPARATOR_TOKEN.test(token));
+  const words = (wordTokens.length > 0 ? wordTokens : tokens).flatMap(token =>
+    (spellWords(token) || token).split(' '),
+  );
+  const phrase = spellWords(tokens.join(' ')) || tokens.join(' ');
+
+  return {
+    words,
+    wordPrefixes: words.map(word => WORD_START + word),
+    linePrefix: LINE_START + phrase,
+    phrasePrefix: WORD_START + phrase,
+  };
+}
+
+function calculateRank({ titleText, fullText }, { linePrefix, phrasePrefix, wordPrefixes }) {
+  if (!fullText.includes(phrasePrefix)) {
+    const hasWordPrefixes = wordPrefixes.every(prefix => fullText.includes(prefix));
+    return hasWordPrefixes ? RANKS.wordPrefixes : RANKS.substrings;
+  }
+  if (titleText.includes(linePrefix)) {
+    return RANKS.titlePrefix;
+  }
+  return titleText.includes(phrasePrefix) ? RANKS.titlePhrase : RANKS.tagPhrase;
+}
+
+/** Prepares `{title, artist, album}` items for searchSongs. Any of the three tags may be absent. */
+export function buildSearchIndex(songs) {
+  const getSharedSearchText = memoizeByKey(buildSearchText);
+  return sortByTitle(songs).map(song => {
+    const titleText = buildSearchText(song.title);
+    const fullText = [titleText, getSharedSearchText(song.artist), getSharedSearchText(song.album)];
+    return { song, titleText, fullText: fullText.join('') };
+  });
+}
+
+/** Returns the songs that contain every word of `query`, in the order of RANKS, then by title. */
+export function searchSongs(searchIndex, query) {
+  const parsedQuery = parseQuery(query);
+  const matches = parsedQuery.words.reduce(
+    (entries, word) => entries.filter(entry => entry.fullText.includes(word)),
+    searchIndex,
+  );
+  const songsByRank = Object.values(RANKS).map(() => []);
+  matches.forEach(entry => songsByRank[calculateRank(entry, parsedQuery)].push(entry.song));
+  return [].concat(...songsByRank);
+}
