@@ -1,7 +1,7 @@
 """PostgreSQL connections and the base classes of the table models."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
@@ -14,9 +14,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
 # The timeouts turn an outage into a 503 before the app's 10 s request timeout.
+CONNECT_TIMEOUT_SEC = 3
 POOL_TIMEOUT_SEC = 5
 CONNECTION_PARAMETERS: dict[str, Any] = {
-    "connect_timeout": 3,
+    "connect_timeout": CONNECT_TIMEOUT_SEC,
     "tcp_user_timeout": 5000,
     "keepalives_idle": 30,
     "keepalives_interval": 5,
@@ -40,10 +41,16 @@ def get_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def describe_connection_error(error: exc.DBAPIError) -> str:
-    """Return one line for a command to print when it cannot use the database."""
-    cause = str(error.orig).splitlines()[0]
-    return f"Cannot use PostgreSQL; check that it is running and DATABASE_URL is correct ({cause})"
+@contextmanager
+def exit_on_database_error() -> Iterator[None]:
+    """End a command with one line, instead of a traceback, when it cannot use the database."""
+    try:
+        yield
+    except exc.DBAPIError as error:
+        cause = str(error.orig).splitlines()[0]
+        raise SystemExit(
+            f"Cannot use PostgreSQL; check that it is running and DATABASE_URL is correct ({cause})"
+        ) from None
 
 
 class Database:

@@ -4,9 +4,11 @@ from pydantic import Field
 
 from fanfare.api.schemas import ApiModel
 
+PlatformProviderName = Literal["apple", "google"]
+
 
 class PlatformSignInRequest(ApiModel):
-    provider: Literal["apple", "google"]
+    provider: PlatformProviderName
     identity_token: str = Field(min_length=1, max_length=8192)
     nonce: str | None = Field(
         default=None,
