@@ -1,0 +1,165 @@
+import { createEventEmitter } from '../../utils/createEventEmitter';
+import { createClipPlayback } from './clipPlayback';
+import { createPlaybackPhases } from './playbackPhases';
+import { createPlaybackSequence } from './playbackSequence';
+import { IDLE_PLAYBACK } from './playbackSlice';
+
+/**
+ * @typedef {object} PlaybackRequest Needs `announcementText`, `track` or both.
+ * @property {'intro' | 'preGame' | 'between' | 'preview'} source
+ * @property {string} [playerId]
+ * @property {string} [previewId]
+ * @property {?string} announcementText
+ * @property {?object} track The result of `buildTrack`.
+ * @property {{title: string, artist: string}} metadata Shown on the lock screen.
+ * @property {(endReason: string) => void} onEnd Receives 'completed', 'stopped', 'cancelled',
+ *   'songMissing', 'speechFailed', 'sessionRefused' or 'playerFailed'.
+ */
+
+function getMode(source, { phase, isPaused }) {
+  if (isPaused) {
+    return 'paused';
+  }
+  if (source === 'preGame' || source === 'between') {
+    return 'teamMusic';
+  }
+  return phase === 'clip' ? 'playingClip' : 'announcing';
+}
+
+/** Owns all audio in the app and plays one PlaybackRequest at a time. */
+export function createPlaybackController(services) {
+  const { audioPlayer, backgroundAudio } = services;
+  const stateEmitter = createEventEmitter();
+  const positionEmitter = createEventEmitter();
+  let active = null; // { request, sequence }
+  let upcomingRequest = null;
+  let clipPlayback = null;
+  let isReleased = true;
+
+  function getState() {
+    if (!active) {
+      return IDLE_PLAYBACK;
+    }
+    const { source, track, playerId = null, previewId = null } = active.request;
+    const status = active.sequence.getStatus();
+    const mode = getMode(source, status);
+    const clipId = track?.clip.id ?? null;
+    return { mode, source, phase: status.phase, playerId, clipId, previewId };
+  }
+
+  const emitState = () => stateEmitter.emitEvent(getState());
+
+  function loadRequest(request) {
+    isReleased = false;
+    if (clipPlayback?.isPreloadedFor(request)) {
+      return;
+    }
+    clipPlayback?.stop();
+    if (request.track) {
+      clipPlayback = createClipPlayback(request, services, positionEmitter.emitEvent);
+    } else {
+      clipPlayback = null;
+      audioPlayer.updateMetadata(request.metadata);
+    }
+  }
+
+  const isBusy = () => active !== null || Boolean(clipPlayback?.isFadingOut());
+
+  function preloadUpcomingRequest() {
+    if (upcomingRequest && !isBusy()) {
+      loadRequest(upcomingRequest);
+    }
+  }
+
+  function endActiveRequest(endReason) {
+    if (active) {
+      const { request, sequence } = active;
+      active = null;
+      sequence.cancel();
+      emitState();
+      request.onEnd(endReason);
+    }
+    preloadUpcomingRequest();
+  }
+
+  function cutAudio(endReason) {
+    if (isBusy()) {
+      clipPlayback?.stop();
+      endActiveRequest(endReason);
+    }
+  }
+
+  /** Replaces whatever is playing. Resolves to null once started, or to a failure reason. */
+  async function start(request) {
+    active?.sequence.cancel();
+    loadRequest(request);
+    const phases = createPlaybackPhases(request, clipPlayback, services);
+    const sequence = createPlaybackSequence(phases, services, {
+      onChange: emitState,
+      onEnd: endActiveRequest,
+    });
+    active = { request, sequence };
+    return sequence.play({ onSessionRefused: () => cutAudio('sessionRefused') });
+  }
+
+  function pause() {
+    // No screen can resume a preview, so pausing ends it.
+    if (active && active.request.source !== 'preview') {
+      active.sequence.pause();
+    } else {
+      cutAudio('cancelled');
+    }
+  }
+
+  /** Pauses or resumes. Resolves like `start`; a refused resume stays paused. */
+  async function togglePause() {
+    if (getState().mode === 'paused') {
+      return active.sequence.play({ onSessionRefused: pause });
+    }
+    pause();
+    return null;
+  }
+
+  /** Cuts speech and fades music out. A second call during the fade cuts the music too. */
+  function stop() {
+    if (active && clipPlayback?.isAudible()) {
+      clipPlayback.fadeOut().then(preloadUpcomingRequest);
+      endActiveRequest('stopped');
+    } else {
+      cutAudio('stopped');
+    }
+  }
+
+  /** Sets the request, or null, that is kept loaded whenever nothing is playing. */
+  function setUpcomingRequest(request) {
+    upcomingRequest = request;
+    preloadUpcomingRequest();
+  }
+
+  /** Removes the lock-screen controls and returns audio to other apps, unless still needed. */
+  async function releaseAudio() {
+    if (active || upcomingRequest || isReleased) {
+      return;
+    }
+    isReleased = true;
+    clipPlayback?.stop();
+    await audioPlayer.reset();
+    if (isReleased) {
+      backgroundAudio.deactivateAudioSession();
+    }
+  }
+
+  return {
+    start,
+    pause,
+    togglePause,
+    stop,
+    cancel: () => cutAudio('cancelled'),
+    setUpcomingRequest,
+    releaseAudio,
+    getState,
+    isActiveRequest: request => active?.request === request,
+    addStateListener: stateEmitter.addListener,
+    addPositionListener: positionEmitter.addListener,
+  };
+}
