@@ -1,0 +1,34 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../theme/theme';
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+
+/** Fills the remaining space with an empty, locked or error state. `children` are its actions. */
+export function EmptyState({ icon, title, message, children }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <Badge icon={icon} size={96} />
+      <AppText role="heading" variant="heading" isCentered style={styles.title}>
+        {title}
+      </AppText>
+      <AppText color="textMuted" isCentered>
+        {message}
+      </AppText>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xxl,
+    paddingVertical: SPACING.lg,
+  },
+  title: { marginTop: SPACING.sm },
+  actions: { minWidth: 180, maxWidth: '100%', gap: SPACING.sm, marginTop: SPACING.md },
+});

@@ -1,0 +1,16 @@
+export function createEventEmitter() {
+  const listeners = new Set();
+
+  return {
+    addListener(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emitEvent(event) {
+      [...listeners].forEach(listener => listener(event));
+    },
+    getListenerCount: () => listeners.size,
+  };
+}
