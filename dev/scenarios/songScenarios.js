@@ -1,0 +1,119 @@
+import { FakeMusicLibrary } from '../../test/fakes/FakeMusicLibrary';
+import { generateSongRows } from '../generateSongRows';
+import { buildSampleData } from '../sampleData';
+import sampleSongs from '../sampleSongs.json';
+
+const PLAYER = { teamId: 'comets', playerId: 'comets-1' };
+const CLIP_REQUEST = {
+  ...PLAYER,
+  returnRouteName: 'PlayerEditor',
+  field: 'clip',
+  ownerLabel: 'Aria · #7',
+};
+const SEARCH_FIELD = 'Search your music';
+
+const buildExtraSong = tags => ({ libraryItemId: tags.title, durationSec: 150, ...tags });
+const UNPLAYABLE_SONGS = [
+  { title: 'Anthem No. 9', artist: 'Marigold', unplayableReason: 'cloud' },
+  { title: 'Batter Up', artist: 'Neon Park', unplayableReason: 'protected' },
+].map(buildExtraSong);
+const MIXED_SONGS = [
+  ...sampleSongs.map(song => ({ ...song, isExplicit: song.title === 'All Gas' })),
+  ...UNPLAYABLE_SONGS,
+];
+const UNUSUAL_SONGS = [
+  {
+    title: 'A Very Long Walk from the Dugout to the Plate (Extended Stadium Mix)',
+    artist: 'The Greater Williamsburg Community Marching Band & Friends',
+    album: 'Live at the Veterans Memorial Recreation Complex, Northeast Diamond',
+    durationSec: 4210,
+    isExplicit: true,
+  },
+  { title: '(I Can’t Find My) Batting Glove', artist: 'MØ Rivers', album: 'Lost & Found' },
+  { title: '夜のホームラン', artist: 'ガラス', album: '夏' },
+  { title: 'Track 10', artist: '<unknown>' },
+  { title: 'Track 2', artist: ' ' },
+  { libraryItemId: 'untagged', fileName: 'walkup_final_v2.mp3', durationSec: 0 },
+].map(buildExtraSong);
+
+/** Replaces the library's rows. Sample songs keep their artwork, and every row plays sample audio. */
+function replaceLibrary(services, options) {
+  const previewLibrary = services.musicLibrary;
+  const library = new FakeMusicLibrary({ songs: sampleSongs, ...options });
+  const resolveRow = library.resolveItem.bind(library);
+  library.getArtworkUrl = previewLibrary.getArtworkUrl;
+  library.resolveItem = async libraryItemId => {
+    const row = await resolveRow(libraryItemId);
+    const sampleRow =
+      (await previewLibrary.resolveItem(libraryItemId)) ??
+      (await previewLibrary.resolveItem(sampleSongs[0].libraryItemId));
+    return row && { ...row, url: sampleRow.url };
+  };
+  services.musicLibrary = library;
+}
+
+const withLibrary = options => services => replaceLibrary(services, options);
+const withLargeLibrary = services => replaceLibrary(services, { songs: generateSongRows(20_000) });
+const withListing = listItems => services => Object.assign(services.musicLibrary, { listItems });
+
+function buildScenario(configureServices, ...steps) {
+  return {
+    data: buildSampleData(),
+    routes: [
+      { name: 'Teams' },
+      { name: 'PlayerEditor', params: PLAYER },
+      { name: 'SongPicker', params: { clipRequest: CLIP_REQUEST } },
+    ],
+    configureServices,
+    steps,
+  };
+}
+
+const buildMixedScenario = (...steps) =>
+  buildScenario(withLibrary({ songs: MIXED_SONGS }), ...steps);
+const buildDefaultScenario = (...steps) => buildScenario(undefined, ...steps);
+
+export const songScenarios = {
+  'song-picker-songs': buildMixedScenario({ waitForText: 'All Gas' }),
+  'song-picker-previewing': buildMixedScenario({ press: 'Preview All Gas' }),
+  'song-picker-cloud-song': buildMixedScenario({
+    press: 'Anthem No. 9, Marigold, Download in your music app first',
+  }),
+  'song-picker-protected-song': buildMixedScenario({
+    press: 'Batter Up, Neon Park, Download in your music app first',
+  }),
+  'song-picker-albums': buildDefaultScenario({ press: 'Albums' }),
+  'song-picker-album-songs': buildMixedScenario(
+    { press: 'Albums' },
+    { press: 'After Dark, The Night Owls' },
+  ),
+  'song-picker-artists': buildDefaultScenario({ press: 'Artists' }),
+  'song-picker-artist-songs': buildMixedScenario(
+    { press: 'Artists' },
+    { press: 'Marigold, 3 songs' },
+  ),
+  'song-picker-playlists': buildDefaultScenario({ press: 'Playlists' }),
+  'song-picker-playlist-songs': buildDefaultScenario(
+    { press: 'Playlists' },
+    { press: 'Game Day, 6 songs' },
+  ),
+  'song-picker-no-playlists': buildMixedScenario({ press: 'Playlists' }),
+  'song-picker-search': buildMixedScenario({ fill: SEARCH_FIELD, text: 'st' }),
+  'song-picker-no-results': buildMixedScenario({ fill: SEARCH_FIELD, text: 'polka' }),
+  'song-picker-no-album-results': buildMixedScenario(
+    { press: 'Albums' },
+    { fill: SEARCH_FIELD, text: 'thunder' },
+  ),
+  'song-picker-unusual-tags': buildScenario(withLibrary({ songs: UNUSUAL_SONGS })),
+  'song-picker-large-library': buildScenario(withLargeLibrary, { waitForText: 'Playlists' }),
+  'song-picker-large-library-albums': buildScenario(withLargeLibrary, { press: 'Albums' }),
+  'song-picker-permission-not-asked': buildScenario(withLibrary({ permission: 'notAsked' })),
+  'song-picker-permission-denied': buildScenario(withLibrary({ permission: 'denied' })),
+  'song-picker-permission-restricted': buildScenario(withLibrary({ permission: 'restricted' })),
+  'song-picker-empty-library': buildScenario(withLibrary({ songs: [] })),
+  'song-picker-nothing-playable': buildScenario(withLibrary({ songs: UNPLAYABLE_SONGS })),
+  'song-picker-loading': buildScenario(withListing(() => new Promise(() => {}))),
+  'song-picker-load-error': buildScenario(
+    withListing(() => Promise.reject(new Error('listItems failed'))),
+  ),
+};

@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { formatCount } from '../../../utils/formatCount';
+import { Artwork } from './Artwork';
+import { ROW_ARTWORK_SIZE, rowStyles } from './listLayout';
+
+/** An artist or a playlist. */
+export function CollectionRow({ collection, isArtist, onPress }) {
+  const { title, songs } = collection;
+  const songCount = formatCount(songs.length, 'song');
+  return (
+    <Touchable aria-label={`${title}, ${songCount}`} style={rowStyles.row} onPress={onPress}>
+      <Artwork libraryItemId={songs[0].libraryItemId} size={ROW_ARTWORK_SIZE} isRound={isArtist} />
+      <View style={rowStyles.texts}>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {songCount}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" color="textMuted" />
+    </Touchable>
+  );
+}
