@@ -61,12 +61,8 @@ export function removePlayer(order, playerId) {
   };
 }
 
-/** Fills the slots that are not benched from `battingPlayerIds`, and keeps the current batter. */
-export function reorderPlayers(order, battingPlayerIds) {
-  const remainingIds = [...battingPlayerIds];
-  const playerIds = order.playerIds.map(playerId =>
-    order.benchedPlayerIds.includes(playerId) ? playerId : remainingIds.shift(),
-  );
+/** `playerIds` includes the benched players. The current batter stays the same. */
+export function reorderPlayers(order, playerIds) {
   const currentIndex = playerIds.indexOf(order.playerIds[order.currentIndex]);
   return { ...order, playerIds, currentIndex };
 }

@@ -1,3 +1,4 @@
+import { formatFullName } from '../players/playerName';
 import { SPORTS } from '../sports/sports';
 import { getOutcome } from './scoreboard';
 
@@ -25,4 +26,15 @@ export function formatPeriod({ period, half }, sport) {
   return half === 'none'
     ? `${SPORTS[sport].periodLabel} ${period}`
     : `${HALF_LABELS[half]} ${period}${ORDINAL_SUFFIXES[period] ?? 'th'}`;
+}
+
+/** `Comets 5, Hawks 2`. */
+export function formatScoreLine(game, team) {
+  return `${team.name} ${game.usScore}, ${formatOpponent(game)} ${game.themScore}`;
+}
+
+/** The accessible name of a batter's card: `On Deck: Mason Okafor, number 12`. */
+export function formatBatterLabel(cardLabel, player) {
+  const jerseyPhrase = player.jersey === null ? '' : `, number ${player.jersey}`;
+  return `${cardLabel}: ${formatFullName(player)}${jerseyPhrase}`;
 }
