@@ -1,24 +1,44 @@
 import { selectActiveGame, selectOpenedGame } from '../game/gameSelectors';
 import { selectPlayer, selectTeamPlayers, selectTeams } from '../records/recordSelectors';
-import { getHigherTier, hasFeature } from './tiers';
+import { getHigherTier, getUnexpiredTier, hasFeature } from './tiers';
 
 // Every plan limit. A `select…Restriction` selector returns null when the command is allowed, and
 // otherwise the reason that the Plans screen explains.
 
-const FREE_TEAM_LIMIT = 1;
-const FREE_PLAYER_LIMIT = 3;
+export const FREE_TEAM_LIMIT = 1;
+export const FREE_PLAYER_LIMIT = 3;
+export const OFFLINE_LIMIT_DAYS = 7;
 
 const HOUR_MS = 60 * 60 * 1000;
-const ENTITLEMENT_CACHE_TTL_MS = 7 * 24 * HOUR_MS;
+const DAY_MS = 24 * HOUR_MS;
+const NOTICE_PERIOD_MS = 2 * DAY_MS;
 const GAME_TIER_TTL_MS = 12 * HOUR_MS;
 
-/** The cached tier, or free once it has expired or gone unconfirmed for too long. */
-export function selectTier(state) {
-  const { tier, expiresAt, checkedAt } = state.entitlement;
-  const isExpired = expiresAt !== null && Date.parse(expiresAt) <= Date.now();
-  const isStale = Date.now() - Date.parse(checkedAt) > ENTITLEMENT_CACHE_TTL_MS;
-  return isExpired || isStale ? 'free' : tier;
+const hasNoticePeriodStarted = deadlineMs => Date.now() >= deadlineMs - NOTICE_PERIOD_MS;
+
+/** The time at which the cached tier stops being trusted, unless it is confirmed again. */
+export const selectConfirmationDeadlineMs = state =>
+  Date.parse(state.entitlement.checkedAt) + OFFLINE_LIMIT_DAYS * DAY_MS;
+
+/** `confirmed`, `due` in the notice period, or `overdue`. The free tier needs no confirmation. */
+export function selectConfirmationStatus(state) {
+  const deadlineMs = selectConfirmationDeadlineMs(state);
+  if (getUnexpiredTier(state.entitlement) === 'free' || !hasNoticePeriodStarted(deadlineMs)) {
+    return 'confirmed';
+  }
+  return Date.now() > deadlineMs ? 'overdue' : 'due';
 }
+
+/** Whether the cached paid tier needs a confirmation, or may have been renewed. */
+export function selectNeedsBillingCheck(state) {
+  const { expiresAt } = state.entitlement;
+  const isRenewalDue = expiresAt !== null && hasNoticePeriodStarted(Date.parse(expiresAt));
+  return isRenewalDue || selectConfirmationStatus(state) !== 'confirmed';
+}
+
+/** The cached tier, or free once it has expired or gone unconfirmed for too long. */
+export const selectTier = state =>
+  selectConfirmationStatus(state) === 'overdue' ? 'free' : getUnexpiredTier(state.entitlement);
 
 const selectIsFreeTier = state => selectTier(state) === 'free';
 

@@ -3,10 +3,25 @@ export const TIERS = ['free', 'pro', 'allstar'];
 
 const MINIMUM_TIER_BY_FEATURE = { schedule: 'pro', watch: 'pro', announcer: 'allstar' };
 
+export function includesTier(tier, otherTier) {
+  return TIERS.indexOf(tier) >= TIERS.indexOf(otherTier);
+}
+
 export function getHigherTier(firstTier, secondTier) {
-  return TIERS.indexOf(firstTier) >= TIERS.indexOf(secondTier) ? firstTier : secondTier;
+  return includesTier(firstTier, secondTier) ? firstTier : secondTier;
 }
 
 export function hasFeature(tier, feature) {
-  return getHigherTier(tier, MINIMUM_TIER_BY_FEATURE[feature]) === tier;
+  return includesTier(tier, MINIMUM_TIER_BY_FEATURE[feature]);
+}
+
+/** The lowest tier above `currentTier` that removes `restriction`; undefined at the top tier. */
+export function findUpgradeTier(currentTier, restriction) {
+  const minimumTier = MINIMUM_TIER_BY_FEATURE[restriction] ?? 'pro';
+  return TIERS.find(tier => !includesTier(currentTier, tier) && includesTier(tier, minimumTier));
+}
+
+/** The subscription's tier, or free once it has expired. */
+export function getUnexpiredTier({ tier, expiresAt }) {
+  return expiresAt !== null && Date.parse(expiresAt) <= Date.now() ? 'free' : tier;
 }

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { BackButton, ScreenHeader } from '../../../components/ScreenHeader';
+import { SPACING } from '../../../theme/theme';
+import { Headline } from '../../account/components/Headline';
+import { HeroScreen } from '../../account/components/HeroScreen';
+import { PlansFooter } from '../components/PlansFooter';
+import { TierCard } from '../components/TierCard';
+import { TIER_LABELS, getPlansHeadline } from '../planText';
+import { selectTier } from '../tierRules';
+import { TIERS, findUpgradeTier, includesTier } from '../tiers';
+import { useProducts } from '../useProducts';
+
+const SUCCESS_MESSAGES = {
+  pro: 'Unlimited teams, players and games are yours, with the schedule and watch control.',
+  allstar: 'Stadium-style introductions are yours, with everything in Pro.',
+};
+
+export function PlansScreen({ navigation, route }) {
+  const reason = route.params?.reason;
+  const currentTier = useSelector(selectTier);
+  const { status: productsStatus, products, loadProducts } = useProducts();
+  const [pressedTier, setPressedTier] = useState('free');
+  const [hasSubscribed, setHasSubscribed] = useState(false);
+
+  const isUpgrade = tier => !includesTier(currentTier, tier);
+  const selectedTier = isUpgrade(pressedTier) ? pressedTier : findUpgradeTier(currentTier, reason);
+  const { title, message } = getPlansHeadline(reason);
+
+  if (hasSubscribed && currentTier !== 'free') {
+    return (
+      <HeroScreen
+        label="Thank you"
+        title={`You’re on ${TIER_LABELS[currentTier]}.`}
+        message={SUCCESS_MESSAGES[currentTier]}
+      >
+        <Button label="Continue" onPress={() => navigation.goBack()} />
+      </HeroScreen>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        label="Fanfare"
+        title="Plans"
+        left={<BackButton label="Close" icon="close" />}
+      />
+      <ScrollView contentContainerStyle={styles.content}>
+        <Headline title={title}>{message}</Headline>
+        <View role="radiogroup" style={styles.tiers}>
+          {TIERS.map(tier => (
+            <TierCard
+              key={tier}
+              tier={tier}
+              product={products.find(product => product.tier === tier)}
+              isCurrent={tier === currentTier}
+              isPriceLoading={tier !== 'free' && productsStatus === 'loading'}
+              isSelected={tier === selectedTier}
+              onSelect={isUpgrade(tier) ? () => setPressedTier(tier) : undefined}
+            />
+          ))}
+        </View>
+        <AppText variant="caption" color="textMuted" isCentered>
+          A subscription renews until you cancel it in your store’s settings. Your teams stay if you
+          do.
+        </AppText>
+      </ScrollView>
+      <PlansFooter
+        selectedTier={selectedTier}
+        productsStatus={productsStatus}
+        onRetry={loadProducts}
+        onSuccess={() => setHasSubscribed(true)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  tiers: { gap: SPACING.sm },
+});
