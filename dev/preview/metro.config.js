@@ -1,0 +1,23 @@
+const { mergeConfig } = require('@react-native/metro-config');
+
+const phoneConfig = require('../../metro.config');
+
+const DEFAULT_PORT = 8090;
+
+module.exports = mergeConfig(phoneConfig, {
+  resolver: {
+    platforms: ['web'],
+    resolverMainFields: ['browser', 'module', 'main'],
+    unstable_conditionNames: ['browser'],
+    resolveRequest: (context, moduleName, platform) =>
+      context.resolveRequest(
+        { ...context, preferNativePlatform: false },
+        moduleName === 'react-native' ? 'react-native-web' : moduleName,
+        platform,
+      ),
+  },
+  serializer: { getModulesRunBeforeMainModule: () => [], getPolyfills: () => [] },
+  server: { port: Number(process.env.PREVIEW_PORT ?? DEFAULT_PORT) },
+  transformer: { assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry' },
+  watchFolders: [phoneConfig.projectRoot],
+});
