@@ -69,12 +69,16 @@ async function startIntro(context) {
   return reportNothingToPlay(context, `Skipped ${playerName}, who has no song or announcement.`);
 }
 
+async function togglePause({ dispatch, playbackController }) {
+  const failure = await playbackController.togglePause();
+  showFailureNotice(dispatch, failure);
+  return buildResult(failure);
+}
+
 function createToggleCommand(shouldToggleSource) {
-  return createCommand('play', async context => {
-    const { playbackController } = context;
-    return shouldToggleSource(playbackController.getState().source)
-      ? buildResult(await playbackController.togglePause())
-      : startIntro(context);
+  return createCommand('play', context => {
+    const { source } = context.playbackController.getState();
+    return shouldToggleSource(source) ? togglePause(context) : startIntro(context);
   });
 }
 
@@ -108,7 +112,7 @@ export const playTeamMusic = source =>
     const { dispatch, state, playbackController } = context;
     const playback = playbackController.getState();
     if (playback.source === source && playback.mode === 'paused') {
-      return buildResult(await playbackController.togglePause());
+      return togglePause(context);
     }
     const teamMusic = selectTeamMusic(state, source);
     if (teamMusic.clipFailure) {
