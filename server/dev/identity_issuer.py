@@ -48,12 +48,13 @@ class StaticJwksClient(jwt.PyJWKClient):
 
 class IdentityIssuer:
     def __init__(self) -> None:
-        self._private_key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
-        public_jwk = RSAAlgorithm.to_jwk(self._private_key.public_key(), as_dict=True)
+        private_key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+        self._signing_key = jwt.Key.load(private_key, SIGNING_ALGORITHM)
+        public_jwk = RSAAlgorithm.to_jwk(private_key.public_key(), as_dict=True)
         self.jwks = {"keys": [{**public_jwk, "kid": KEY_ID, "alg": SIGNING_ALGORITHM}]}
 
     def sign_token(self, claims: dict[str, Any]) -> str:
-        return jwt.encode(claims, self._private_key, SIGNING_ALGORITHM, headers={"kid": KEY_ID})
+        return jwt.encode(claims, self._signing_key, headers={"kid": KEY_ID})
 
     def create_jwks_client(self, jwks_url: str) -> jwt.PyJWKClient:
         return StaticJwksClient(jwks_url, self.jwks)

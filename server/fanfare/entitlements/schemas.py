@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Annotated, Literal
 
 from pydantic import AfterValidator, AwareDatetime, Field, StrictBool
@@ -7,10 +7,10 @@ from fanfare.api.schemas import ApiModel
 from fanfare.entitlements.tiers import MAX_EXPIRES_AT, MIN_EXPIRES_AT, Tier
 
 
-def validate_expiry_range(expires_at: datetime) -> datetime:
+def normalize_expiry(expires_at: datetime) -> datetime:
     if not MIN_EXPIRES_AT <= expires_at < MAX_EXPIRES_AT:
         raise ValueError(f"must be from year {MIN_EXPIRES_AT.year} to {MAX_EXPIRES_AT.year - 1}")
-    return expires_at
+    return expires_at.astimezone(UTC)
 
 
 class EntitlementResponse(ApiModel):
@@ -24,7 +24,7 @@ class EntitlementResponse(ApiModel):
 
 class EntitlementSyncRequest(ApiModel):
     tier: Tier
-    expires_at: Annotated[AwareDatetime, AfterValidator(validate_expiry_range)] | None
+    expires_at: Annotated[AwareDatetime, AfterValidator(normalize_expiry)] | None
     trial_game_used: StrictBool
 
 
