@@ -89,7 +89,8 @@ async function captureScenarios(browser, options) {
 
 async function main() {
   const { values: options } = parseArgs({ options: OPTIONS });
-  const browser = await launchChromium();
+  // Hinting rounds glyph widths to whole pixels, so text would be wider or narrower than on a phone.
+  const browser = await launchChromium({ args: ['--font-render-hinting=none'] });
   const { url: baseUrl, stopServer } = await startStaticPreview({ previewUrl: options.url });
   await captureScenarios(browser, { ...options, baseUrl });
   await browser.close();

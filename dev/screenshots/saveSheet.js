@@ -13,7 +13,7 @@ async function saveSheet(page, captures, sheetPath) {
     return `<figure>${variant.name}<img width="${variant.viewport.width}" src="${source}"></figure>`;
   });
   const sheetPage = await page.context().newPage();
-  await sheetPage.setContent(`<style>${SHEET_STYLE}</style>${figures.join('')}`);
+  await sheetPage.setContent(`<!doctype html><style>${SHEET_STYLE}</style>${figures.join('')}`);
   await sheetPage.locator('body').screenshot({ path: sheetPath, scale: 'css' });
   await sheetPage.close();
 }
