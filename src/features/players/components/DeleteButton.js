@@ -1,0 +1,17 @@
+import { useDialog } from '../../../components/DialogProvider';
+import { IconButton } from '../../../components/IconButton';
+
+/** An editor's header button, which calls `onConfirm` after a confirmation that shows `message`. */
+export function DeleteButton({ label, name, message, onConfirm }) {
+  const showDialog = useDialog();
+
+  function handlePress() {
+    showDialog({
+      title: `Delete ${name}?`,
+      message,
+      actions: [{ label: 'Delete', variant: 'danger', onPress: onConfirm }],
+    });
+  }
+
+  return <IconButton label={label} icon="trash-can-outline" onPress={handlePress} />;
+}

@@ -1,0 +1,23 @@
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/Screen';
+import { ScreenFooter } from '../../../components/ScreenFooter';
+import { useOpenPlans } from '../../plans/useOpenPlans';
+
+/** Replaces the form of a team or player that is beyond the plan's limits. `header` has Delete. */
+export function ReadOnlyEditor({ header, name, restriction }) {
+  const openPlans = useOpenPlans();
+  return (
+    <Screen>
+      {header}
+      <EmptyState
+        icon="lock"
+        title={`${name} is read-only`}
+        message="Everything is still saved. Editing beyond your first team and its first three players needs Pro or All-Star."
+      />
+      <ScreenFooter>
+        <Button label="See plans" onPress={() => openPlans(restriction)} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

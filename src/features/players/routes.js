@@ -1,0 +1,3 @@
+import { PlayerEditorScreen } from './screens/PlayerEditorScreen';
+
+export const playerRoutes = [{ name: 'PlayerEditor', component: PlayerEditorScreen }];
