@@ -14,7 +14,7 @@ const SEARCH_FIELD = 'Search your music';
 
 const buildExtraSong = tags => ({ libraryItemId: tags.title, durationSec: 150, ...tags });
 const UNPLAYABLE_SONGS = [
-  { title: 'Anthem No. 9', artist: 'Marigold', unplayableReason: 'cloud' },
+  { title: 'Anthem No. 9', artist: 'Marigold', album: 'Opening Day', unplayableReason: 'cloud' },
   { title: 'Batter Up', artist: 'Neon Park', unplayableReason: 'protected' },
 ].map(buildExtraSong);
 const MIXED_SONGS = [

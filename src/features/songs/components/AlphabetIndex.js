@@ -60,7 +60,8 @@ export function AlphabetIndex({ letters, onSelect, style }) {
     <View style={[styles.column, style]}>
       <View
         accessible
-        role="slider"
+        // role="slider" does not set the adjustable trait on iOS.
+        accessibilityRole="adjustable"
         aria-label="Jump to letter"
         aria-valuetext={selectedLetter}
         accessibilityActions={ADJUST_ACTIONS}

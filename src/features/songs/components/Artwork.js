@@ -6,13 +6,13 @@ import { DrawnArtwork } from './DrawnArtwork';
 
 // Two pixel sizes serve every layout, so screens share cached images.
 const MAX_THUMBNAIL_SIZE = 64;
-const THUMBNAIL = { sizePx: 192, radius: RADIUS.pill };
-const COVER = { sizePx: 512, radius: RADIUS.control };
+const THUMBNAIL = { sizePx: 192, defaultRadius: RADIUS.pill };
+const COVER = { sizePx: 512, defaultRadius: RADIUS.control };
 
-export function Artwork({ libraryItemId, size, isRound = false }) {
-  const { sizePx, radius } = size <= MAX_THUMBNAIL_SIZE ? THUMBNAIL : COVER;
+export function Artwork({ libraryItemId, size, radius }) {
+  const { sizePx, defaultRadius } = size <= MAX_THUMBNAIL_SIZE ? THUMBNAIL : COVER;
   const url = useArtworkUrl(libraryItemId, sizePx);
-  const frame = { width: size, height: size, borderRadius: isRound ? RADIUS.round : radius };
+  const frame = { width: size, height: size, borderRadius: radius ?? defaultRadius };
 
   return (
     <View aria-hidden style={[styles.artwork, frame]}>

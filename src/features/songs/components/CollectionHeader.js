@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SPACING } from '../../../theme/theme';
 import { formatCount } from '../../../utils/formatCount';
-import { Artwork } from './Artwork';
+import { CollectionArtwork } from './CollectionArtwork';
 
-export function CollectionHeader({ collection, isArtist }) {
+export function CollectionHeader({ kind, collection }) {
   const { title, artist, songs } = collection;
   return (
     <View style={styles.header}>
-      <Artwork libraryItemId={songs[0].libraryItemId} size={156} isRound={isArtist} />
+      <CollectionArtwork kind={kind} songs={songs} size={156} />
       <AppText role="heading" variant="heading" isCentered numberOfLines={3} style={styles.title}>
         {title}
       </AppText>

@@ -4,16 +4,16 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { formatCount } from '../../../utils/formatCount';
-import { Artwork } from './Artwork';
+import { CollectionArtwork } from './CollectionArtwork';
 import { ROW_ARTWORK_SIZE, rowStyles } from './listLayout';
 
 /** An artist or a playlist. */
-export function CollectionRow({ collection, isArtist, onPress }) {
+export function CollectionRow({ kind, collection, onPress }) {
   const { title, songs } = collection;
   const songCount = formatCount(songs.length, 'song');
   return (
     <Touchable aria-label={`${title}, ${songCount}`} style={rowStyles.row} onPress={onPress}>
-      <Artwork libraryItemId={songs[0].libraryItemId} size={ROW_ARTWORK_SIZE} isRound={isArtist} />
+      <CollectionArtwork kind={kind} songs={songs} size={ROW_ARTWORK_SIZE} />
       <View style={rowStyles.texts}>
         <AppText variant="bodyStrong" numberOfLines={1}>
           {title}

@@ -45,8 +45,8 @@ export function LibraryLoader({ clipRequest }) {
     return (
       <EmptyState
         icon="cloud-download-outline"
-        title="No songs ready to play"
-        message={`Your songs are in the cloud or part of a subscription, so other apps can’t play them. ${HOW_TO_ADD_SONGS}`}
+        title="No playable songs"
+        message={`Cloud and subscription songs can’t play in other apps. ${HOW_TO_ADD_SONGS}`}
       >
         <Button label="Check again" onPress={reloadLibrary} />
         <Button label="See my songs" variant="plain" onPress={() => setIsShowingUnplayable(true)} />

@@ -4,11 +4,11 @@ import { useMemo } from 'react';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { formatCount } from '../../../utils/formatCount';
-import { useSongRenderer } from '../useSongRenderer';
 import { AlbumTile } from './AlbumTile';
 import { CollectionRow } from './CollectionRow';
 import { NoResults } from './NoResults';
 import { SectionedList } from './SectionedList';
+import { SongList } from './SongList';
 
 function buildSections(library, kind, query) {
   if (query === '') {
@@ -21,7 +21,6 @@ function buildSections(library, kind, query) {
 /** The songs, albums, artists or playlists that match `query`. */
 export function LibraryTab({ library, kind, query, clipRequest, onShowSongs }) {
   const navigation = useNavigation();
-  const renderSong = useSongRenderer(clipRequest);
   const sections = useMemo(() => buildSections(library, kind, query), [library, kind, query]);
 
   function renderCollection(collection, width) {
@@ -31,7 +30,7 @@ export function LibraryTab({ library, kind, query, clipRequest, onShowSongs }) {
     return kind === 'albums' ? (
       <AlbumTile album={collection} size={width} onPress={handlePress} />
     ) : (
-      <CollectionRow collection={collection} isArtist={kind === 'artists'} onPress={handlePress} />
+      <CollectionRow kind={kind} collection={collection} onPress={handlePress} />
     );
   }
 
@@ -50,13 +49,10 @@ export function LibraryTab({ library, kind, query, clipRequest, onShowSongs }) {
       </EmptyState>
     );
   }
-  return (
-    <SectionedList
-      sections={sections}
-      query={query}
-      renderItem={kind === 'songs' ? renderSong : renderCollection}
-      columnCount={kind === 'albums' ? 2 : 1}
-      isAlphabetical={query === ''}
-    />
-  );
+  const listProps = { sections, query, isAlphabetical: query === '' };
+  if (kind === 'songs') {
+    return <SongList {...listProps} clipRequest={clipRequest} />;
+  }
+  const columnCount = kind === 'albums' ? 2 : 1;
+  return <SectionedList {...listProps} renderItem={renderCollection} columnCount={columnCount} />;
 }

@@ -7,7 +7,8 @@ import { AppText } from '../../../components/AppText';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/theme';
 import { AlphabetIndex } from './AlphabetIndex';
 
-const MIN_INDEXED_ROW_COUNT = 16;
+const MIN_INDEXED_ITEM_COUNT = 10;
+const FLOATING_BAR_CLEARANCE = 96;
 const CELL_PADDING = SPACING.md / 2;
 // FlashList otherwise follows a visible row to its new position when search results change.
 const POSITION_TRACKING = { disabled: true };
@@ -35,6 +36,7 @@ export function SectionedList({
   sections,
   renderItem,
   header,
+  floatingBar,
   query,
   columnCount = 1,
   isAlphabetical = false,
@@ -42,15 +44,18 @@ export function SectionedList({
   const listRef = useRef(null);
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const itemCount = sections.reduce((count, section) => count + section.items.length, 0);
+  // A list that nearly fits the screen needs no index and no letter headers.
+  const hasIndex = isAlphabetical && itemCount >= MIN_INDEXED_ITEM_COUNT;
+  const hasHeaders = columnCount === 1 && (hasIndex || !isAlphabetical);
   const { rows, rowIndexByTitle } = useMemo(
-    () => flattenSections(sections, columnCount === 1),
-    [sections, columnCount],
+    () => flattenSections(sections, hasHeaders),
+    [sections, hasHeaders],
   );
-  const hasIndex = isAlphabetical && rows.length >= MIN_INDEXED_ROW_COUNT;
   const padding = {
     paddingLeft: SPACING.lg - CELL_PADDING,
     paddingRight: (hasIndex ? MIN_TOUCH_SIZE : SPACING.lg) - CELL_PADDING,
-    paddingBottom: insets.bottom + SPACING.lg,
+    paddingBottom: insets.bottom + (floatingBar ? FLOATING_BAR_CLEARANCE : SPACING.lg),
   };
   const itemWidth =
     (frame.width - padding.paddingLeft - padding.paddingRight) / columnCount - 2 * CELL_PADDING;
@@ -100,12 +105,18 @@ export function SectionedList({
           style={{ bottom: insets.bottom + SPACING.xs }}
         />
       )}
+      {floatingBar && (
+        <View style={[styles.floatingBar, { right: padding.paddingRight, bottom: insets.bottom }]}>
+          {floatingBar}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  floatingBar: { position: 'absolute', left: SPACING.sm, marginBottom: SPACING.sm },
   cell: { paddingHorizontal: CELL_PADDING },
   sectionTitle: { paddingTop: SPACING.sm, paddingBottom: 2 },
 });

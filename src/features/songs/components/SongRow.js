@@ -82,7 +82,13 @@ function PlayableSongRow({ song, usageNote, isPreviewing, onPress, onPreviewPres
             >
               {song.artist}
             </AppText>
-            {duration && <AppText variant="caption" color="textMuted">{` · ${duration}`}</AppText>}
+            {duration && (
+              <AppText
+                variant="caption"
+                color="textMuted"
+                style={styles.duration}
+              >{` · ${duration}`}</AppText>
+            )}
           </View>
         </View>
       </Touchable>
@@ -107,6 +113,7 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   title: { maxWidth: '100%', gap: SPACING.xs },
   shrinkable: { flexShrink: 1 },
+  duration: { flexShrink: 0 },
   dimmed: { opacity: 0.35 },
   reasonIcon: { width: MIN_TOUCH_SIZE, alignItems: 'center', marginLeft: -SPACING.md },
 });

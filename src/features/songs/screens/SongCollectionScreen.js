@@ -5,27 +5,26 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { CollectionHeader } from '../components/CollectionHeader';
-import { SectionedList } from '../components/SectionedList';
+import { SongList } from '../components/SongList';
 import { groupAlbums } from '../songGrouping';
 import { sortByTitle } from '../songSorting';
 import { useSongLibrary } from '../useSongLibrary';
-import { useSongRenderer } from '../useSongRenderer';
 
 function buildAlbumSections(songs) {
   return sortByTitle(groupAlbums(songs)).map(album => ({ title: album.title, items: album.songs }));
 }
 
-function CollectionSongs({ collection, isArtist, clipRequest }) {
-  const renderSong = useSongRenderer(clipRequest);
+function CollectionSongs({ kind, collection, clipRequest }) {
   const sections = useMemo(
-    () => (isArtist ? buildAlbumSections(collection.songs) : [{ items: collection.songs }]),
+    () =>
+      kind === 'artists' ? buildAlbumSections(collection.songs) : [{ items: collection.songs }],
     [collection, isArtist],
   );
   return (
-    <SectionedList
+    <SongList
       sections={sections}
-      renderItem={renderSong}
-      header={<CollectionHeader collection={collection} isArtist={isArtist} />}
+      clipRequest={clipRequest}
+      header={<CollectionHeader collection={collection} kind={kind} />}
     />
   );
 }
@@ -40,11 +39,7 @@ export function SongCollectionScreen({ navigation, route }) {
     <Screen hasBottomInset={false}>
       <ScreenHeader label={clipRequest.ownerLabel} title="Choose a song" />
       {collection ? (
-        <CollectionSongs
-          collection={collection}
-          isArtist={kind === 'artists'}
-          clipRequest={clipRequest}
-        />
+        <CollectionSongs collection={collection} kind={kind} clipRequest={clipRequest} />
       ) : (
         <EmptyState
           icon="music-note-off"
