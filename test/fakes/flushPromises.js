@@ -1,4 +1,4 @@
-const MAX_PROMISE_CHAIN_LENGTH = 50;
+const MAX_PROMISE_CHAIN_LENGTH = 500;
 
 /** Runs pending promise callbacks. Uses no timer, so it also works while timers are frozen. */
 export async function flushPromises() {

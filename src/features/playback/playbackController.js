@@ -2,7 +2,7 @@ import { createEventEmitter } from '../../utils/createEventEmitter';
 import { createClipPlayback } from './clipPlayback';
 import { createPlaybackPhases } from './playbackPhases';
 import { createPlaybackSequence } from './playbackSequence';
-import { IDLE_PLAYBACK } from './playbackSlice';
+import { IDLE_PLAYBACK, isTeamMusicSource } from './playbackSlice';
 
 /**
  * @typedef {object} PlaybackRequest Needs `announcementText`, `track` or both.
@@ -20,7 +20,7 @@ function getMode(source, { phase, isPaused }) {
   if (isPaused) {
     return 'paused';
   }
-  if (source === 'preGame' || source === 'between') {
+  if (isTeamMusicSource(source)) {
     return 'teamMusic';
   }
   return phase === 'clip' ? 'playingClip' : 'announcing';

@@ -29,3 +29,13 @@ export const { playbackChanged } = playbackSlice.actions;
 export const playbackReducer = playbackSlice.reducer;
 
 export const selectPlayback = state => state.playback;
+
+export const isTeamMusicSource = source => source === 'preGame' || source === 'between';
+
+export function selectIsIntroPlaying(state) {
+  const { source, mode } = selectPlayback(state);
+  return source === 'intro' && mode !== 'paused';
+}
+
+/** True while team music is playing or paused. */
+export const selectHasTeamMusic = state => isTeamMusicSource(selectPlayback(state).source);
