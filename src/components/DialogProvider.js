@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING, createStylesHook } from '../theme/theme';
 import { AppText } from './AppText';
@@ -18,6 +19,7 @@ export function useDialog() {
 
 function Dialog({ title, message, actions = [], cancelLabel = 'Cancel', onClose }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (Platform.OS !== 'android') {
@@ -36,7 +38,13 @@ function Dialog({ title, message, actions = [], cancelLabel = 'Cancel', onClose 
   }
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.backdrop,
+        { paddingBottom: insets.bottom + SPACING.md },
+      ]}
+    >
       <SlideIn role="alertdialog" aria-label={title} aria-modal style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="heading">
@@ -82,7 +90,7 @@ export function DialogProvider({ children }) {
 
 const useStyles = createStylesHook(colors => ({
   app: { flex: 1 },
-  backdrop: { justifyContent: 'center', padding: SPACING.xl, backgroundColor: colors.backdrop },
+  backdrop: { justifyContent: 'flex-end', padding: SPACING.md, backgroundColor: colors.backdrop },
   dialog: {
     maxHeight: '92%',
     borderRadius: RADIUS.sheet,

@@ -28,9 +28,9 @@ export function formatPeriod({ period, half }, sport) {
     : `${HALF_LABELS[half]} ${period}${ORDINAL_SUFFIXES[period] ?? 'th'}`;
 }
 
-/** `Comets 5, Hawks 2`. */
-export function formatScoreLine(game, team) {
-  return `${team.name} ${game.usScore}, ${formatOpponent(game)} ${game.themScore}`;
+/** `5–2 vs Hawks`, with the team's own score first. */
+export function formatScoreLine(game) {
+  return `${game.usScore}–${game.themScore} ${formatMatchup(game)}`;
 }
 
 /** The accessible name of a batter's card: `On Deck: Mason Okafor, number 12`. */

@@ -3,6 +3,7 @@ import { buildTeam } from '../../../test/builders';
 import { FakeStorage } from '../../../test/fakes/FakeStorage';
 import { flushPromises } from '../../../test/fakes/flushPromises';
 import storeVersion1 from '../../../test/fixtures/storeVersion1.json';
+import { loadStore } from '../../../test/loadStore';
 import { startApplication } from '../../../test/startApplication';
 import { selectStorageStatus } from '../../store/storageStatusSlice';
 import { FORMAT_VERSION, STORED_SLICES } from '../../store/storedSlices';
@@ -56,7 +57,7 @@ test('opens every record of a format version 1 store', async () => {
   jest.useFakeTimers({ now: new Date('2027-04-17T16:00:00.000Z') });
   const items = Object.entries(storeVersion1).map(([key, state]) => [key, JSON.stringify(state)]);
 
-  const { store } = await launchOn(new FakeStorage(Object.fromEntries(items)));
+  const { store } = await loadStore(new FakeStorage(Object.fromEntries(items)));
 
   Object.keys(STORED_SLICES).forEach(sliceName => {
     expect(store.getState()[sliceName]).toEqual(storeVersion1[`${sliceName}.0`]);

@@ -24,7 +24,7 @@ export function GameHeader({ game, team }) {
   function handleEndPress() {
     showDialog({
       title: 'End the game?',
-      message: `The final score will be ${formatScoreLine(game, team)}.`,
+      message: `The final score will be ${formatScoreLine(game)}.`,
       actions: [{ label: 'End and save score', onPress: handleEndConfirm }],
       cancelLabel: 'Keep playing',
     });

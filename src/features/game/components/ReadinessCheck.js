@@ -9,7 +9,7 @@ import { useOpenPlans } from '../../plans/useOpenPlans';
 import { usePreviewPlayback } from '../../playback/usePreviewPlayback';
 import { PlayerAvatar } from '../../players/components/PlayerAvatar';
 import { selectIntroSummary } from '../../players/introSummary';
-import { formatFullName } from '../../players/playerName';
+import { formatFullName, formatOwnerLabel } from '../../players/playerName';
 import { playerSaved } from '../../records/recordsSlice';
 import { useClipSelection } from '../../songs/useClipSelection';
 
@@ -69,8 +69,14 @@ export function ReadinessCheck({ players }) {
   );
 
   function chooseClip(player) {
-    const { id: playerId, teamId, firstName } = player;
-    openClipEditor({ field: playerId, clip: null, teamId, playerId, ownerLabel: firstName });
+    const { id: playerId, teamId } = player;
+    openClipEditor({
+      field: playerId,
+      clip: null,
+      teamId,
+      playerId,
+      ownerLabel: formatOwnerLabel(player),
+    });
   }
 
   return (

@@ -25,16 +25,19 @@ export function UpcomingCard({ label, player, isCompact }) {
         {jerseySuffix}
       </AppText>
       <SlideIn key={player.id} offsetY={8} style={styles.row}>
-        <PlayerAvatar player={player} size={isCompact ? 32 : 44} />
+        <PlayerAvatar player={player} size={isCompact ? 36 : 44} />
         <View style={styles.texts}>
           <AppText variant={isCompact ? 'bodyStrong' : 'title'} numberOfLines={1}>
             {player.firstName}
           </AppText>
-          {!isCompact && (
-            <AppText variant="caption" color={isProblem ? 'danger' : 'textMuted'} numberOfLines={1}>
-              {text}
-            </AppText>
-          )}
+          <AppText
+            variant={isCompact ? 'tag' : 'caption'}
+            color={isProblem ? 'danger' : 'textMuted'}
+            allowFontScaling={!isCompact}
+            numberOfLines={1}
+          >
+            {text}
+          </AppText>
         </View>
       </SlideIn>
     </Card>
@@ -43,7 +46,7 @@ export function UpcomingCard({ label, player, isCompact }) {
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 6, padding: SPACING.md, paddingRight: SPACING.sm },
-  compactCard: { gap: 2, paddingVertical: 6 },
+  compactCard: { gap: 0, paddingVertical: 6 },
   label: { letterSpacing: 0.6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1 },

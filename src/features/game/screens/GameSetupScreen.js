@@ -88,7 +88,7 @@ export function GameSetupScreen({ navigation, route }) {
     }
     showDialog({
       title: 'A game is already on',
-      message: `It’s ${formatScoreLine(activeGame, team)}. Starting a new game saves that as final.`,
+      message: `It’s ${formatScoreLine(activeGame)}. Starting a new game saves that as final.`,
       actions: [
         { label: 'Resume that game', onPress: () => resumeGame(teamId, { replacesScreen: true }) },
         {
