@@ -6,7 +6,11 @@ import {
   selectUpcomingBatters,
 } from '../game/gameSelectors';
 import { selectGameHasFeature } from '../plans/tierRules';
-import { selectPlayback } from '../playback/playbackSlice';
+import {
+  selectHasTeamMusic,
+  selectIsIntroPlaying,
+  selectPlayback,
+} from '../playback/playbackSlice';
 import { formatFullName } from '../players/playerName';
 import { selectClip } from '../records/recordSelectors';
 import { SPORTS } from '../sports/sports';
@@ -35,10 +39,7 @@ const formatJersey = ({ jersey }) => (jersey === null ? null : `#${jersey}`);
 const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
 
 function selectTeamMusicBanner(state) {
-  const { source, mode, clipId } = selectPlayback(state);
-  if (source !== 'preGame' && source !== 'between') {
-    return null;
-  }
+  const { mode, clipId } = selectPlayback(state);
   return {
     label: mode === 'paused' ? 'Paused' : 'Now playing',
     // The clip can be replaced in the team editor while it plays.
@@ -50,7 +51,6 @@ function selectGameScreen(state) {
   const batter = selectCurrentBatter(state);
   const [nextBatter] = selectUpcomingBatters(state);
   const [batterLabel, nextBatterLabel] = SPORTS[selectOpenedTeam(state).sport].cardLabels;
-  const { source, mode } = selectPlayback(state);
   return {
     batterKey: `${selectOpenedGame(state).id}:${batter.id}`,
     batterLabel: joinParts([batterLabel.toUpperCase(), formatJersey(batter)], ' · '),
@@ -59,8 +59,8 @@ function selectGameScreen(state) {
       nextBatter === batter
         ? null
         : joinParts([`${nextBatterLabel}:`, formatJersey(nextBatter), nextBatter.firstName], ' '),
-    isIntroPlaying: source === 'intro' && mode !== 'paused',
-    teamMusic: selectTeamMusicBanner(state),
+    isIntroPlaying: selectIsIntroPlaying(state),
+    teamMusic: selectHasTeamMusic(state) ? selectTeamMusicBanner(state) : null,
   };
 }
 
