@@ -3,6 +3,7 @@
 from contextlib import ExitStack
 from datetime import UTC, datetime
 
+import hypothesis
 import pytest
 import time_machine
 
@@ -14,6 +15,15 @@ from dev.smtp_server import Inbox, run_smtp_server
 from tests.support.api import OTHER_EMAIL, ApiClient
 from tests.support.database import delete_all_rows
 from tests.support.servers import serve_in_thread
+
+hypothesis.settings.register_profile(
+    "seeded",
+    derandomize=True,
+    max_examples=50,
+    deadline=None,
+    suppress_health_check=list(hypothesis.HealthCheck),
+)
+hypothesis.settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session")

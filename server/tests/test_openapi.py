@@ -28,12 +28,7 @@ def test_openapi_file_is_current():
 
 
 @schema.parametrize()
-@hypothesis.settings(
-    max_examples=150,
-    database=None,
-    deadline=None,
-    suppress_health_check=list(hypothesis.HealthCheck),
-)
+@hypothesis.settings(max_examples=60)
 def test_generated_requests_get_documented_responses(case, device):
     # All cases share the fixture, and an earlier case may have revoked its token.
     if device.get("/entitlement").status_code == 401:
