@@ -10,9 +10,12 @@ import { getBattingPlayerIds } from '../battingOrder';
 import { formatBatterLabel } from '../gameText';
 import { IntroProgress } from './IntroProgress';
 
-const MIN_TALL_CARD_HEIGHT = 264;
-const TALL_SIZES = { avatarSize: 88, jerseyFontSize: 64, maxNameFontSize: 44 };
-const SHORT_SIZES = { avatarSize: 64, jerseyFontSize: 32, maxNameFontSize: 32 };
+// The card uses the first of these that its height allows.
+const CARD_SIZES = [
+  { minHeight: 264, avatarSize: 88, jerseyFontSize: 64, nameFontSize: 44, isSingleLine: false },
+  { minHeight: 176, avatarSize: 64, jerseyFontSize: 32, nameFontSize: 32, isSingleLine: false },
+  { minHeight: 0, avatarSize: 34, jerseyFontSize: 24, nameFontSize: 28, isSingleLine: true },
+];
 const MIN_NAME_FONT_SIZE = 20;
 
 // The mean advance width of Outfit ExtraBold's letters, as a fraction of the font size.
@@ -29,7 +32,7 @@ function buildFontStyle(fontSize, lineHeightRatio) {
   };
 }
 
-function BatterName({ player, width, maxFontSize }) {
+function BatterName({ player, width, maxFontSize, isSingleLine }) {
   const characterCount = Math.max(player.firstName.length, player.lastName?.length ?? 0);
   const fittingFontSize = Math.floor(width / (characterCount * CHARACTER_WIDTH_RATIO));
   const fontSize = clampNumber(fittingFontSize, MIN_NAME_FONT_SIZE, maxFontSize);
@@ -41,12 +44,13 @@ function BatterName({ player, width, maxFontSize }) {
     minimumFontScale: 0.7,
     style: buildFontStyle(fontSize, 1.14),
   };
+  const wrapsFirstName = !isSingleLine && fittingFontSize < MIN_NAME_FONT_SIZE;
   return (
     <View style={{ width }}>
-      <AppText {...textProps} numberOfLines={fittingFontSize < MIN_NAME_FONT_SIZE ? 2 : 1}>
+      <AppText {...textProps} numberOfLines={wrapsFirstName ? 2 : 1}>
         {player.firstName}
       </AppText>
-      {player.lastName ? (
+      {player.lastName && !isSingleLine ? (
         <AppText {...textProps} numberOfLines={1}>
           {player.lastName}
         </AppText>
@@ -74,8 +78,12 @@ function JerseyNumber({ jersey, fontSize }) {
 export function AtBatCard({ label, game, player, isCompact }) {
   const styles = useStyles();
   const { width: windowWidth } = useWindowDimensions();
-  const [isTall, setIsTall] = useState(!isCompact);
-  const { avatarSize, jerseyFontSize, maxNameFontSize } = isTall ? TALL_SIZES : SHORT_SIZES;
+  const [sizes, setSizes] = useState(CARD_SIZES[isCompact ? 1 : 0]);
+  const { avatarSize, jerseyFontSize, nameFontSize, isSingleLine } = sizes;
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    setSizes(CARD_SIZES.find(({ minHeight }) => layout.height >= minHeight));
+  }
 
   if (!player) {
     return (
@@ -92,10 +100,7 @@ export function AtBatCard({ label, game, player, isCompact }) {
 
   const battingPlayerIds = getBattingPlayerIds(game);
   return (
-    <View
-      style={styles.card}
-      onLayout={event => setIsTall(event.nativeEvent.layout.height >= MIN_TALL_CARD_HEIGHT)}
-    >
+    <View style={styles.card} onLayout={handleLayout}>
       <View style={styles.topRow}>
         <AppText variant="label" color="onAccent">
           {label} · {battingPlayerIds.indexOf(player.id) + 1} of {battingPlayerIds.length}
@@ -109,13 +114,14 @@ export function AtBatCard({ label, game, player, isCompact }) {
         offsetY={24}
         accessible
         aria-label={formatBatterLabel(label, player)}
-        style={[styles.batter, isTall && styles.tallBatter]}
+        style={[styles.batter, sizes === CARD_SIZES[0] && styles.tallBatter]}
       >
         <PlayerAvatar player={player} size={avatarSize} showsInitials isOnAccent />
         <BatterName
           player={player}
           width={windowWidth - NAME_HORIZONTAL_INSET - avatarSize}
-          maxFontSize={maxNameFontSize}
+          maxFontSize={nameFontSize}
+          isSingleLine={isSingleLine}
         />
       </SlideIn>
       <IntroProgress player={player} />

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
 import { SPACING } from '../../../theme/theme';
-import { selectPlayback } from '../../playback/playbackSlice';
+import { selectHasTeamMusic } from '../../playback/playbackSlice';
 import { teamClipSaved } from '../../records/recordsSlice';
 import { selectClipStatus } from '../../songs/songsSlice';
 import { useClipSelection } from '../../songs/useClipSelection';
@@ -15,8 +15,6 @@ import { NowPlayingBanner } from './NowPlayingBanner';
 
 // The window width, at normal text size, that three labels with icons need.
 const MIN_WIDTH_FOR_ICONS = 375;
-
-const selectHasTeamMusic = state => ['preGame', 'between'].includes(selectPlayback(state).source);
 
 function ToolbarButton({ icon, style = styles.button, ...buttonProps }) {
   const { width, fontScale } = useWindowDimensions();

@@ -43,7 +43,7 @@ function SoundCheckRow({ players }) {
   return (
     <RowCard
       title="Sound check"
-      subtitle="Connect the speaker and set its volume."
+      subtitle="Set the speaker’s volume."
       left={<Badge icon="speaker-wireless" />}
       right={
         <IconButton

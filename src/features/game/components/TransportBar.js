@@ -6,18 +6,13 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useServices } from '../../../store/ServicesContext';
 import { RADIUS, SPACING, createStylesHook } from '../../../theme/theme';
-import { selectPlayback } from '../../playback/playbackSlice';
+import { selectIsIntroPlaying } from '../../playback/playbackSlice';
 import {
   goToNextBatter,
   goToPreviousBatter,
   stopPlayback,
   toggleIntro,
 } from '../transport/transportCommands';
-
-function selectIsIntroPlaying(state) {
-  const { source, mode } = selectPlayback(state);
-  return source === 'intro' && mode !== 'paused';
-}
 
 function TransportButton({ label, icon, createCommand, isPrimary = false, style }) {
   const styles = useStyles();
