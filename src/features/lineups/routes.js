@@ -1,0 +1,3 @@
+import { LineupBuilderScreen } from './screens/LineupBuilderScreen';
+
+export const lineupRoutes = [{ name: 'LineupBuilder', component: LineupBuilderScreen }];
