@@ -1,0 +1,3 @@
+import { EventEditorScreen } from './screens/EventEditorScreen';
+
+export const scheduleRoutes = [{ name: 'EventEditor', component: EventEditorScreen }];
