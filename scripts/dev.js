@@ -10,7 +10,9 @@ const host = process.env.DEV_HOST || '127.0.0.1';
 const METRO_COMMAND = {
   name: 'metro',
   prefixColor: 'cyan',
-  command: `react-native start --no-interactive --host ${host}`,
+  command:
+    `react-native start --no-interactive --host ${host} ` +
+    '--custom-log-reporter-path scripts/QuietMetroReporter.js',
 };
 const PREVIEW_COMMAND = {
   name: 'preview',

@@ -1,18 +1,10 @@
 // Serves the browser preview. Settings: PREVIEW_PORT, API_PORT and MUSIC_DIRECTORY.
 const Metro = require('metro');
 
+const QuietMetroReporter = require('../../scripts/QuietMetroReporter');
 const { DEV_API_PORT } = require('../apiAddresses');
 const previewConfig = require('./metro.config');
 const { createPreviewMiddleware } = require('./server/createPreviewMiddleware');
-
-/** Replaces Metro's banner and progress bars, which are unreadable among other processes' output. */
-const errorReporter = {
-  update(event) {
-    if (event.type === 'bundling_error') {
-      console.error(event.error.message);
-    }
-  },
-};
 
 async function startPreview() {
   const previewMiddleware = createPreviewMiddleware({
@@ -20,7 +12,7 @@ async function startPreview() {
     musicDirectory: process.env.MUSIC_DIRECTORY,
   });
   const { httpServer } = await Metro.runServer(
-    { ...previewConfig, reporter: errorReporter },
+    { ...previewConfig, reporter: new QuietMetroReporter(new Metro.Terminal(process.stdout)) },
     { host: '127.0.0.1', watch: true, unstable_extraMiddleware: [previewMiddleware] },
   );
   console.log(`Browser preview: http://localhost:${httpServer.address().port}`);

@@ -1,4 +1,4 @@
-import { describeElement, listAncestors } from './elements';
+import { TRANSPARENT, describeElement, listAncestors } from './elements';
 
 const MIN_CONTRAST_RATIO = 4.5;
 const WHITE = [255, 255, 255];
@@ -53,7 +53,9 @@ function calculateLuminance(channels) {
 }
 
 export function findContrastProblem(element) {
-  if (element.closest('[aria-disabled="true"], :disabled')) {
+  // A transparent input receives the keys for a field that draws its own characters.
+  const isTransparentInput = element.matches('input') && getTextColor(element) === TRANSPARENT;
+  if (isTransparentInput || element.closest('[aria-disabled="true"], :disabled')) {
     return null;
   }
   const backgroundColor = calculateBackgroundColor(element);

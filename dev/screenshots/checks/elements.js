@@ -12,6 +12,9 @@ const CONTROL_ROLES = [
 ];
 const ICON_GLYPH_PATTERN = /\p{Private_Use}/gu;
 
+/** The computed value of the color `transparent`. */
+export const TRANSPARENT = 'rgba(0, 0, 0, 0)';
+
 /** Matches an element that has the role of a control. */
 export const CONTROL_SELECTOR = [
   'a[href], button, input, select, textarea',
@@ -23,7 +26,7 @@ export function removeIconGlyphs(text) {
 }
 
 /** Returns the text that `element` draws itself, without that of its child elements. */
-export function getOwnText(element) {
+function getOwnText(element) {
   if (element.matches('input, textarea')) {
     return element.value || element.placeholder;
   }

@@ -1,4 +1,4 @@
-import { describeElement, listAncestors } from './elements';
+import { TRANSPARENT, describeElement, listAncestors } from './elements';
 
 const TOLERANCE_PX = 1;
 
@@ -8,9 +8,7 @@ function isHorizontalScroller(element) {
 
 function hasVisibleEdge(element) {
   const { backgroundColor, borderRightWidth, overflowX } = getComputedStyle(element);
-  return (
-    backgroundColor !== 'rgba(0, 0, 0, 0)' || borderRightWidth !== '0px' || overflowX !== 'visible'
-  );
+  return backgroundColor !== TRANSPARENT || borderRightWidth !== '0px' || overflowX !== 'visible';
 }
 
 /** Returns the screen and each card or button around the element, which must all contain it. */
