@@ -15,13 +15,17 @@ export function createSongLibrary({ songs, playlistRows, isComplete }) {
     playlists: () => groupPlaylists(songs, playlistRows),
   };
   const getItems = memoizeByKey(kind => itemBuilders[kind]());
-  const getSearchIndex = memoizeByKey(kind => buildSearchIndex(getItems(kind)));
+  const getSections = memoizeByKey(kind => sortIntoSections(getItems(kind)));
+  const getSearchIndex = memoizeByKey(kind => {
+    const sortedItems = getSections(kind).flatMap(section => section.items);
+    return buildSearchIndex(sortedItems, { isSorted: true });
+  });
 
   return {
     isComplete,
     songs,
     hasPlayableSong: songs.some(song => song.playable),
-    getSections: memoizeByKey(kind => sortIntoSections(getItems(kind))),
+    getSections,
     prepareSearch: getSearchIndex,
     searchItems: (kind, query) => searchSongs(getSearchIndex(kind), query),
     findCollection: (kind, collectionId) =>

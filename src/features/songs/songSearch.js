@@ -11,7 +11,14 @@ const LINE_START = `\n${WORD_START}`;
 // Punctuation that people type between words, as in "Thunderstruck - AC/DC".
 const SEPARATOR_TOKEN = /^[-–—()[\]"“”'.,:;/|·&+]+$/;
 
-const RANKS = { titlePrefix: 0, titlePhrase: 1, tagPhrase: 2, wordPrefixes: 3, substrings: 4 };
+const RANKS = {
+  titlePrefix: 0,
+  titlePhrase: 1,
+  tagPhrase: 2,
+  wordPrefixes: 3,
+  titleSubstring: 4,
+  substrings: 5,
+};
 
 function buildSearchText(tag) {
   const foldedText = foldText(readTextTag(tag) ?? '');
@@ -37,26 +44,32 @@ function parseQuery(query) {
   return {
     words,
     wordPrefixes: words.map(word => WORD_START + word),
-    linePrefix: LINE_START + phrase,
-    phrasePrefix: WORD_START + phrase,
+    phrase,
+    phraseAtLineStart: LINE_START + phrase,
+    phraseAtWordStart: WORD_START + phrase,
   };
 }
 
-function calculateRank({ titleText, fullText }, { linePrefix, phrasePrefix, wordPrefixes }) {
-  if (!fullText.includes(phrasePrefix)) {
-    const hasWordPrefixes = wordPrefixes.every(prefix => fullText.includes(prefix));
-    return hasWordPrefixes ? RANKS.wordPrefixes : RANKS.substrings;
+function calculateRank({ titleText, fullText }, parsedQuery) {
+  if (fullText.includes(parsedQuery.phraseAtWordStart)) {
+    if (titleText.includes(parsedQuery.phraseAtLineStart)) {
+      return RANKS.titlePrefix;
+    }
+    return titleText.includes(parsedQuery.phraseAtWordStart) ? RANKS.titlePhrase : RANKS.tagPhrase;
   }
-  if (titleText.includes(linePrefix)) {
-    return RANKS.titlePrefix;
+  if (parsedQuery.wordPrefixes.every(prefix => fullText.includes(prefix))) {
+    return RANKS.wordPrefixes;
   }
-  return titleText.includes(phrasePrefix) ? RANKS.titlePhrase : RANKS.tagPhrase;
+  return titleText.includes(parsedQuery.phrase) ? RANKS.titleSubstring : RANKS.substrings;
 }
 
-/** Prepares `{title, artist, album}` items for searchSongs. Any of the three tags may be absent. */
-export function buildSearchIndex(songs) {
+/**
+ * Prepares `{title, artist, album}` items for searchSongs. Any of the three tags may be absent.
+ * `isSorted` skips the sort, which is half of the cost, for songs that are already in title order.
+ */
+export function buildSearchIndex(songs, { isSorted = false } = {}) {
   const getSharedSearchText = memoizeByKey(buildSearchText);
-  return sortByTitle(songs).map(song => {
+  return (isSorted ? songs : sortByTitle(songs)).map(song => {
     const titleText = buildSearchText(song.title);
     const fullText = [titleText, getSharedSearchText(song.artist), getSharedSearchText(song.album)];
     return { song, titleText, fullText: fullText.join('') };

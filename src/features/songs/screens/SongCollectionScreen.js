@@ -18,7 +18,7 @@ function CollectionSongs({ kind, collection, clipRequest }) {
   const sections = useMemo(
     () =>
       kind === 'artists' ? buildAlbumSections(collection.songs) : [{ items: collection.songs }],
-    [collection, isArtist],
+    [kind, collection],
   );
   return (
     <SongList
