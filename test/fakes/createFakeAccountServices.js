@@ -7,7 +7,7 @@ export function createFakeAccountServices() {
     billing: new FakeBilling(),
     platformSignIn: {
       provider: 'apple',
-      requestCredential: jest.fn(async () => ({ identityToken: 'apple-subject', nonce: 'nonce' })),
+      requestCredential: jest.fn(async () => ({ identityToken: 'identity-token', nonce: 'nonce' })),
     },
   };
 }

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { Validators } from '../../utils/validators';
 import { selectOpenedGame } from '../game/gameSelectors';
@@ -57,6 +58,10 @@ export const {
 
 export const selectAccount = state => state.account;
 export const selectIsSignedIn = state => state.account.status === 'signedIn';
+
+/** A sign-in, sign-out or deletion request between two states makes a response obsolete. */
+export const hasAccountChanged = (previousState, state) =>
+  !shallowEqual(previousState.account, state.account);
 
 /** The cached tier belongs to an account whose session has expired. */
 export const selectNeedsSignIn = state => state.account.user !== null && !selectIsSignedIn(state);

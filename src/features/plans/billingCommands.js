@@ -1,4 +1,4 @@
-import { selectAccount } from '../account/accountSlice';
+import { hasAccountChanged, selectAccount } from '../account/accountSlice';
 import { billingSubscriptionReceived, tierCleared } from './entitlementSlice';
 import { selectTier } from './tierRules';
 import { getUnexpiredTier, includesTier } from './tiers';
@@ -36,14 +36,14 @@ export const restorePurchases = () => acquireSubscription(billing => billing.res
 export const checkBillingSubscription =
   () =>
   async (dispatch, getState, { billing }) => {
-    const account = selectAccount(getState());
+    const requestState = getState();
     const subscription = await billing.getCurrentEntitlement().catch(() => null);
-    if (!subscription || selectAccount(getState()) !== account) {
+    if (!subscription || hasAccountChanged(requestState, getState())) {
       return;
     }
     if (isSubscriptionActive(subscription)) {
       dispatch(cacheSubscription(subscription));
-    } else if (account.user === null && selectTier(getState()) === 'free') {
+    } else if (selectAccount(getState()).user === null && selectTier(getState()) === 'free') {
       // Only an account can hold a tier that billing does not know about.
       dispatch(tierCleared());
     }

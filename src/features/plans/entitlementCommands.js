@@ -1,6 +1,10 @@
 import { shallowEqual } from 'react-redux';
 
-import { deletionPendingChanged, selectAccount, selectIsSignedIn } from '../account/accountSlice';
+import {
+  deletionPendingChanged,
+  hasAccountChanged,
+  selectIsSignedIn,
+} from '../account/accountSlice';
 import { endRevokedSession, sendWithSessionToken } from '../account/sessionCommands';
 import { checkBillingSubscription } from './billingCommands';
 import { refreshStarted, selectEntitlement, serverEntitlementReceived } from './entitlementSlice';
@@ -28,8 +32,7 @@ export const syncEntitlement =
       ),
     );
 
-    // A sign-out, sign-in or deletion request makes the response obsolete.
-    if (selectAccount(getState()) !== selectAccount(requestState)) {
+    if (hasAccountChanged(requestState, getState())) {
       return;
     }
     if (error?.errorCode === 'unauthorized') {

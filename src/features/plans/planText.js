@@ -50,7 +50,7 @@ const HEADLINES_BY_RESTRICTION = {
 };
 
 const DEFAULT_HEADLINE = {
-  title: 'A plan for every dugout',
+  title: 'Pick your plan',
   message: 'Every plan works at the field with no signal.',
 };
 

@@ -50,7 +50,7 @@ export function BrandHero() {
 const useStyles = createStylesHook(colors => ({
   hero: {
     flexGrow: 1,
-    minHeight: 112,
+    minHeight: 72,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

@@ -23,6 +23,15 @@ export function DeletionForm({ actionLabel, message, isPending, errorNotice, onC
       footer={
         <>
           {errorNotice && <Notice tone="danger" {...errorNotice} />}
+          <TextField
+            label={`Type ${CONFIRMATION_WORD} to confirm`}
+            value={typedText}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="done"
+            onChangeText={setTypedText}
+          />
           <Button
             label={actionLabel}
             icon="delete-outline"
@@ -43,19 +52,10 @@ export function DeletionForm({ actionLabel, message, isPending, errorNotice, onC
       <SummaryCard
         icon="credit-card-outline"
         title="Billing doesn’t stop"
-        subtitle="If you subscribe, cancel in your store’s settings."
+        subtitle="If you have a subscription, cancel it in your store’s settings."
       >
         <ManageSubscriptionButton isSmall />
       </SummaryCard>
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        value={typedText}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onChangeText={setTypedText}
-      />
     </FormScreen>
   );
 }

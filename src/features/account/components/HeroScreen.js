@@ -2,49 +2,49 @@ import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
-import { SPACING, createStylesHook } from '../../../theme/theme';
+import { SPACING, TYPOGRAPHY, createStylesHook } from '../../../theme/theme';
 import { BrandHero } from './BrandHero';
 
-/** The narrowest screen, at the default text size, on which a title in `hero` type takes 2 lines. */
-const MIN_HERO_TITLE_WIDTH = 390;
+/** Sizes the title by the screen's width, so that it breaks at the same word on every phone. */
+function buildTitleStyle(screenWidth) {
+  const fontSize = Math.min(Math.round(screenWidth / 10), TYPOGRAPHY.hero.fontSize);
+  return { fontSize, lineHeight: Math.round(fontSize * 1.15) };
+}
 
-/** The app's mark above a headline. `children` are the actions, which stay at the bottom. */
+/** The app's mark above a headline. `children` are the actions at the bottom. */
 export function HeroScreen({ label, title, message, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   return (
-    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.screen}
+      contentContainerStyle={[
+        styles.content,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+    >
+      <BrandHero />
+      <AppText variant="label" color="accentText">
+        {label}
+      </AppText>
+      <AppText
+        role="heading"
+        variant="hero"
+        allowFontScaling={false}
+        style={buildTitleStyle(width)}
       >
-        <BrandHero />
-        <AppText variant="label" color="accentText">
-          {label}
-        </AppText>
-        <AppText
-          role="heading"
-          variant={width / fontScale >= MIN_HERO_TITLE_WIDTH ? 'hero' : 'display'}
-          maxFontSizeMultiplier={1.2}
-        >
-          {title}
-        </AppText>
-        <AppText color="textMuted">{message}</AppText>
-      </ScrollView>
+        {title}
+      </AppText>
+      <AppText color="textMuted">{message}</AppText>
       <View style={styles.actions}>{children}</View>
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  content: {
-    flexGrow: 1,
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
-    paddingBottom: SPACING.md,
-    overflow: 'hidden',
-  },
-  actions: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
+  screen: { backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.xl, overflow: 'hidden' },
+  actions: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
 }));

@@ -30,7 +30,7 @@ export function AccountScreen({ navigation }) {
           <SummaryCard
             icon="cellphone-lock"
             title={localDataSummary}
-            subtitle="Names, photos and songs are never sent to Fanfare."
+            subtitle="Your players’ names, photos and songs are never sent to Fanfare."
           />
         </Section>
         <View style={styles.actions}>

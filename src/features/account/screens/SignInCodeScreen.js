@@ -8,10 +8,10 @@ import { FormScreen } from '../../../components/FormScreen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useServices } from '../../../store/ServicesContext';
 import { toastShown } from '../../../store/toastSlice';
-import { formatTime } from '../../../utils/formatTime';
 import { selectIsSignedOut } from '../accountSlice';
 import { CodeInput } from '../components/CodeInput';
 import { Headline } from '../components/Headline';
+import { ResendCodeButton } from '../components/ResendCodeButton';
 import { signInWithEmailCode } from '../signInCommands';
 import { CODE_LENGTH, RESEND_DELAY_SEC } from '../signInRules';
 import { formatSignInError } from '../signInText';
@@ -88,7 +88,7 @@ export function SignInCodeScreen({ navigation, route }) {
       </Headline>
       <Field
         label={CODE_LABEL}
-        hint="It works for 10 minutes. No email? Check your spam folder."
+        hint="It works for 10 minutes. No email? Check spam."
         errorMessage={error && formatSignInError(error)}
       >
         <CodeInput
@@ -98,15 +98,9 @@ export function SignInCodeScreen({ navigation, route }) {
           onChange={handleCodeChange}
         />
       </Field>
-      <Button
-        label={
-          remainingSec > 0 ? `Send a new code in ${formatTime(remainingSec)}` : 'Send a new code'
-        }
-        icon="email-fast-outline"
-        variant="accentOutline"
-        isSmall
+      <ResendCodeButton
+        remainingSec={remainingSec}
         isLoading={resend.isPending}
-        disabled={remainingSec > 0}
         onPress={handleResendPress}
       />
     </FormScreen>

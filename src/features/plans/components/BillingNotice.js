@@ -4,17 +4,17 @@ const NOTICES_BY_OUTCOME = {
   cancelled: { title: 'Cancelled', message: 'You haven’t been charged.' },
   refused: {
     tone: 'danger',
-    title: 'The store declined',
-    message: 'You haven’t been charged. Check your payment method and try again.',
+    title: 'The store declined that',
+    message: 'Check your payment method and try again.',
   },
   unavailable: {
     tone: 'danger',
     title: 'The store isn’t available',
-    message: 'Your plan hasn’t changed. Check your connection or try later.',
+    message: 'Your plan hasn’t changed. Try again later.',
   },
   nothingToRestore: {
     title: 'Nothing to restore',
-    message: 'This phone’s store account has no active Fanfare subscription.',
+    message: 'This store account has no active plan.',
   },
 };
 

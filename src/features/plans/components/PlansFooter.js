@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { purchaseTier, restorePurchases } from '../billingCommands';
@@ -9,7 +10,7 @@ import { BillingNotice } from './BillingNotice';
 import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 
 /** Subscribe and Restore, with their outcome. `selectedTier` is undefined at the top tier. */
-export function PlansFooter({ selectedTier, productsStatus, onRetry, onSuccess }) {
+export function PlansFooter({ selectedTier, product, productsStatus, onRetry, onSuccess }) {
   const dispatch = useDispatch();
   const [pendingAction, setPendingAction] = useState(null);
   const [outcome, setOutcome] = useState(null);
@@ -53,6 +54,11 @@ export function PlansFooter({ selectedTier, productsStatus, onRetry, onSuccess }
   return (
     <ScreenFooter>
       {noticeOutcome && <BillingNotice outcome={noticeOutcome} />}
+      {!noticeOutcome && product && (
+        <AppText variant="caption" color="textMuted" isCentered>
+          {product.displayPrice} every {product.period} until you cancel
+        </AppText>
+      )}
       {renderMainButton()}
       <Button
         label="Restore"

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { BackButton, ScreenHeader } from '../../../components/ScreenHeader';
@@ -28,6 +27,7 @@ export function PlansScreen({ navigation, route }) {
   const [pressedTier, setPressedTier] = useState('free');
   const [hasSubscribed, setHasSubscribed] = useState(false);
 
+  const findProduct = tier => products.find(product => product.tier === tier);
   const isUpgrade = tier => !includesTier(currentTier, tier);
   const selectedTier = isUpgrade(pressedTier) ? pressedTier : findUpgradeTier(currentTier, reason);
   const { title, message } = getPlansHeadline(reason);
@@ -36,7 +36,7 @@ export function PlansScreen({ navigation, route }) {
     return (
       <HeroScreen
         label="Thank you"
-        title={`You’re on ${TIER_LABELS[currentTier]}.`}
+        title={`Welcome to\n${TIER_LABELS[currentTier]}.`}
         message={SUCCESS_MESSAGES[currentTier]}
       >
         <Button label="Continue" onPress={() => navigation.goBack()} />
@@ -58,7 +58,7 @@ export function PlansScreen({ navigation, route }) {
             <TierCard
               key={tier}
               tier={tier}
-              product={products.find(product => product.tier === tier)}
+              product={findProduct(tier)}
               isCurrent={tier === currentTier}
               isPriceLoading={tier !== 'free' && productsStatus === 'loading'}
               isSelected={tier === selectedTier}
@@ -66,13 +66,10 @@ export function PlansScreen({ navigation, route }) {
             />
           ))}
         </View>
-        <AppText variant="caption" color="textMuted" isCentered>
-          A subscription renews until you cancel it in your store’s settings. Your teams stay if you
-          do.
-        </AppText>
       </ScrollView>
       <PlansFooter
         selectedTier={selectedTier}
+        product={findProduct(selectedTier)}
         productsStatus={productsStatus}
         onRetry={loadProducts}
         onSuccess={() => setHasSubscribed(true)}
@@ -82,6 +79,6 @@ export function PlansScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  tiers: { gap: SPACING.sm },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  tiers: { gap: SPACING.md },
 });
