@@ -2,6 +2,7 @@ import subprocess
 import sys
 
 import pytest
+from uvicorn.config import STARTUP_FAILURE
 
 from dev.processes import build_production_environment, run_uvicorn
 from fanfare.commands.grant_tier import main as run_grant_tier
@@ -61,5 +62,5 @@ def test_entry_loads_without_dev_package(environment):
 def test_entry_refuses_weak_secret(environment):
     result = run_python("import fanfare.main", environment | {"SESSION_SECRET": "changeme"})
 
-    assert result.returncode == 1
+    assert result.returncode == STARTUP_FAILURE
     assert result.stderr.startswith("Invalid settings:\n  SESSION_SECRET: must be at least 32")
