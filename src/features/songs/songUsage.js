@@ -1,11 +1,12 @@
+import { formatJersey } from '../players/playerName';
 import { selectClip, selectTeamPlayers } from '../records/recordSelectors';
 
 function formatUsageNote(players) {
   if (players.length > 1) {
     return `${players.length} players use this`;
   }
-  const [{ jersey, firstName }] = players;
-  return `${jersey === null ? firstName : `#${jersey}`} uses this`;
+  const [player] = players;
+  return `${formatJersey(player) ?? player.firstName} uses this`;
 }
 
 /** Returns a note such as "#12 uses this" for each song of a teammate, keyed by libraryItemId. */

@@ -114,6 +114,20 @@ describe('drill-down', () => {
     expect(listSongTitles()).toEqual(expectedTitles);
   });
 
+  test('keeps the tab and the query during a trip to the trimmer', async () => {
+    await renderSongPicker();
+    await pressControl('Artists', 'tab');
+    await typeText(SEARCH_FIELD, 'los');
+    await pressControl('Los Cañones, 1 song');
+    await pressControl(/^Bombazo,/);
+
+    await pressControl('Go back');
+    await pressControl('Go back');
+
+    expect(screen.getByRole('tab', { name: 'Artists' })).toBeSelected();
+    expect(screen.getByLabelText(SEARCH_FIELD)).toHaveDisplayValue('los');
+  });
+
   test('reports an album that is removed while it is open', async () => {
     const { services } = await renderSongPicker();
     await pressControl('Albums', 'tab');
