@@ -1,7 +1,7 @@
 import { calculateFadeDurationSec, calculateFadeVolume } from './fade';
 
 const STOP_FADE_SEC = 0.3;
-// Half the progress interval, so the clip ends at the event nearest to endSec.
+// Half the progress interval, so the pause is heard as near to endSec as events allow.
 const END_TOLERANCE_SEC = 0.025;
 // Progress events of the previous track can arrive shortly after this one has started.
 const STALE_EVENT_WINDOW_MS = 1000;
@@ -11,7 +11,8 @@ const MAX_POSITION_STEP_SEC = 0.5;
  * Loads `request.track` into the audio player, paused at its start, and plays it at most once.
  * After it has finished, it ignores every native event and reply.
  */
-export function createClipPlayback(request, { audioPlayer, backgroundAudio }, onPosition) {
+export function createClipPlayback(request, dependencies, onPosition) {
+  const { audioPlayer, backgroundAudio, latencyEstimator } = dependencies;
   const { clip, fromSec, resolveUrl, onUnreadable } = request.track;
   let status = 'loading'; // then 'loaded', then 'finished'
   let shouldPlay = false;
@@ -51,7 +52,9 @@ export function createClipPlayback(request, { audioPlayer, backgroundAudio }, on
       return;
     }
     positionSec = reportedSec;
-    if (positionSec >= clip.endSec - END_TOLERANCE_SEC) {
+    latencyEstimator.recordProgress(positionSec);
+    const pausePositionSec = positionSec + latencyEstimator.getLatencyMs() / 1000;
+    if (pausePositionSec >= clip.endSec - END_TOLERANCE_SEC) {
       finishClip('completed');
       return;
     }
@@ -106,6 +109,7 @@ export function createClipPlayback(request, { audioPlayer, backgroundAudio }, on
     if (status === 'loaded') {
       audioPlayer.play().catch(handleRejection);
       playCalledAtMs = Date.now();
+      latencyEstimator.recordPlay(positionSec);
     }
     return endReasonPromise;
   }

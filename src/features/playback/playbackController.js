@@ -1,5 +1,6 @@
 import { createEventEmitter } from '../../utils/createEventEmitter';
 import { createClipPlayback } from './clipPlayback';
+import { createLatencyEstimator } from './latencyEstimator';
 import { createPlaybackPhases } from './playbackPhases';
 import { createPlaybackSequence } from './playbackSequence';
 import { IDLE_PLAYBACK, isTeamMusicSource } from './playbackSlice';
@@ -27,8 +28,9 @@ function getMode(source, { phase, isPaused }) {
 }
 
 /** Owns all audio in the app and plays one PlaybackRequest at a time. */
-export function createPlaybackController(services) {
-  const { audioPlayer, backgroundAudio } = services;
+export function createPlaybackController({ audioPlayer, backgroundAudio, textToSpeech }) {
+  const latencyEstimator = createLatencyEstimator();
+  const dependencies = { audioPlayer, backgroundAudio, textToSpeech, latencyEstimator };
   const stateEmitter = createEventEmitter();
   const positionEmitter = createEventEmitter();
   let active = null; // { request, sequence }
@@ -56,7 +58,7 @@ export function createPlaybackController(services) {
     }
     clipPlayback?.stop();
     if (request.track) {
-      clipPlayback = createClipPlayback(request, services, positionEmitter.emitEvent);
+      clipPlayback = createClipPlayback(request, dependencies, positionEmitter.emitEvent);
     } else {
       clipPlayback = null;
       audioPlayer.updateMetadata(request.metadata);
@@ -93,8 +95,8 @@ export function createPlaybackController(services) {
   async function start(request) {
     active?.sequence.cancel();
     loadRequest(request);
-    const phases = createPlaybackPhases(request, clipPlayback, services);
-    const sequence = createPlaybackSequence(phases, services, {
+    const phases = createPlaybackPhases(request, clipPlayback, dependencies);
+    const sequence = createPlaybackSequence(phases, dependencies, {
       onChange: emitState,
       onEnd: endActiveRequest,
     });

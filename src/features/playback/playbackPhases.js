@@ -24,8 +24,12 @@ function createAnnouncementPhase(announcementText, { textToSpeech, backgroundAud
   };
 }
 
-function createGapPhase({ backgroundAudio }) {
-  return { name: 'gap', play: () => backgroundAudio.waitForDelay(GAP_DURATION_MS) };
+// The player's latency is part of the audible gap, so the delay is that much shorter.
+function createGapPhase({ backgroundAudio, latencyEstimator }) {
+  return {
+    name: 'gap',
+    play: () => backgroundAudio.waitForDelay(GAP_DURATION_MS - latencyEstimator.getLatencyMs()),
+  };
 }
 
 // This phase has no `cleanUp`: the controller decides whether a clip is cut or faded out.
@@ -37,10 +41,10 @@ function createClipPhase({ play, pause, waitUntilLoaded }) {
  * Returns the phases of a request in playing order. A phase's `play()` starts or resumes it and
  * resolves to an end reason when the phase is over. Its other methods are optional.
  */
-export function createPlaybackPhases({ announcementText }, clipPlayback, services) {
+export function createPlaybackPhases({ announcementText }, clipPlayback, dependencies) {
   return [
-    announcementText && createAnnouncementPhase(announcementText, services),
-    announcementText && clipPlayback && createGapPhase(services),
+    announcementText && createAnnouncementPhase(announcementText, dependencies),
+    announcementText && clipPlayback && createGapPhase(dependencies),
     clipPlayback && createClipPhase(clipPlayback),
   ].filter(Boolean);
 }

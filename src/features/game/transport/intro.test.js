@@ -82,6 +82,33 @@ describe('sequence', () => {
   });
 });
 
+describe('with a player whose position lags by 50 ms', () => {
+  async function playLaggingIntro() {
+    const game = await startIntro();
+    await game.textToSpeech.finishUtterance();
+    await game.backgroundAudio.advanceTime(300);
+    jest.setSystemTime(Date.now() + 50);
+    while (game.audioPlayer.isPlaying) {
+      jest.setSystemTime(Date.now() + 50);
+      await game.audioPlayer.advancePlayback(0.05);
+    }
+    return game;
+  }
+
+  test('pauses 50 ms before endSec', async () => {
+    const { audioPlayer } = await playLaggingIntro();
+    expect(audioPlayer.playedFrames.at(-1).endSec).toBe(56.95);
+  });
+
+  test('starts the next clip 250 ms after its announcement', async () => {
+    const game = await playLaggingIntro();
+    await game.pressPlay();
+    await game.textToSpeech.finishUtterance();
+    await game.backgroundAudio.advanceTime(250);
+    expect(game.listAudibleSources()).toEqual(['library://aria']);
+  });
+});
+
 describe('pause and resume', () => {
   test('resumes the same utterance', async () => {
     const game = await startIntro();
