@@ -1,18 +1,17 @@
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { IconButton } from '../../../components/IconButton';
+import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/RowCard';
 import { Section } from '../../../components/Section';
+import { SPACING } from '../../../theme/theme';
 import { formatTime } from '../../../utils/formatTime';
 import { Artwork } from '../../songs/components/Artwork';
 import { selectClipStatus } from '../../songs/songsSlice';
 import { useClipSelection } from '../../songs/useClipSelection';
 import { selectCurrentClip } from '../draftClip';
-import { SplitCard } from './SplitCard';
 
 const PROBLEM_TEXTS_BY_STATUS = {
   missing: 'Song missing. Tap to choose another.',
@@ -60,33 +59,31 @@ export function ClipField({ control, name, title, hint, owner }) {
   }
 
   const details = problemText ?? formatClipDetails(clip);
+  const removeButton = (
+    <Button
+      label="Remove"
+      aria-label={`Remove song: ${title}`}
+      variant="plain"
+      isSmall
+      style={styles.removeButton}
+      onPress={() => field.onChange(null)}
+    />
+  );
   return (
-    <Section title={title}>
-      <SplitCard
-        label={`${title}: ${clip.title}, ${details}`}
+    <Section title={title} action={removeButton}>
+      <RowCard
+        aria-label={`${title}: ${clip.title}, ${details}`}
+        title={clip.title}
+        subtitle={details}
+        subtitleColor={problemText ? 'danger' : 'textMuted'}
+        left={<Artwork libraryItemId={clip.libraryItemId} size={48} />}
         onPress={handlePress}
-        action={
-          <IconButton
-            label={`Remove song: ${title}`}
-            icon="close"
-            onPress={() => field.onChange(null)}
-          />
-        }
-      >
-        <Artwork libraryItemId={clip.libraryItemId} size={48} />
-        <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
-            {clip.title}
-          </AppText>
-          <AppText variant="caption" color={problemText ? 'danger' : 'textMuted'}>
-            {details}
-          </AppText>
-        </View>
-      </SplitCard>
+      />
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  texts: { flex: 1 },
+  // The touch target uses the gaps around the section's title.
+  removeButton: { marginTop: -SPACING.lg, marginBottom: -SPACING.sm, paddingTop: SPACING.md },
 });

@@ -36,7 +36,7 @@ function PlayerTexts({ player, summary, isReadOnly }) {
           {formatFullName(player)}
         </AppText>
         {details.map(detail => (
-          <AppText key={detail} variant="captionStrong" color="textMuted">
+          <AppText key={detail} variant="captionStrong" color="textMuted" style={styles.detail}>
             · {detail}
           </AppText>
         ))}
@@ -111,9 +111,7 @@ export function PlayerRow({ player, sport, isPreviewing, onTogglePreview, onChoo
         navigation.navigate('PlayerEditor', { teamId: player.teamId, playerId: player.id })
       }
     >
-      <View style={isReadOnly && styles.dimmed}>
-        <PlayerAvatar player={player} size={48} />
-      </View>
+      <PlayerAvatar player={player} size={48} />
       <PlayerTexts player={player} summary={summary} isReadOnly={isReadOnly} />
     </SplitCard>
   );
@@ -123,7 +121,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   nameLine: { alignItems: 'baseline' },
+  detail: { flexShrink: 0 },
   shrinkingText: { flexShrink: 1 },
   lock: { width: MIN_TOUCH_SIZE, textAlign: 'center' },
-  dimmed: { opacity: 0.5 },
 });
