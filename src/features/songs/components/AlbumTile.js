@@ -9,7 +9,7 @@ export function AlbumTile({ album, size, onPress }) {
   return (
     <Touchable aria-label={`${album.title}, ${album.artist}`} style={styles.tile} onPress={onPress}>
       <Artwork libraryItemId={album.songs[0].libraryItemId} size={size} />
-      <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+      <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
         {album.title}
       </AppText>
       <AppText variant="caption" color="textMuted" numberOfLines={1}>

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/theme';
+import { MIN_TOUCH_SIZE, SPACING, createStylesHook } from '../../../theme/theme';
 import { AlphabetIndex } from './AlphabetIndex';
 
 const MIN_INDEXED_ITEM_COUNT = 10;
@@ -41,6 +41,7 @@ export function SectionedList({
   columnCount = 1,
   isAlphabetical = false,
 }) {
+  const styles = useStyles();
   const listRef = useRef(null);
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
@@ -76,7 +77,7 @@ export function SectionedList({
         )}
       </View>
     ),
-    [renderItem, itemWidth],
+    [renderItem, itemWidth, styles],
   );
 
   function scrollToSection(title) {
@@ -106,7 +107,12 @@ export function SectionedList({
         />
       )}
       {floatingBar && (
-        <View style={[styles.floatingBar, { right: padding.paddingRight, bottom: insets.bottom }]}>
+        <View
+          style={[
+            styles.floatingBar,
+            { right: padding.paddingRight, paddingBottom: insets.bottom + SPACING.sm },
+          ]}
+        >
           {floatingBar}
         </View>
       )}
@@ -114,9 +120,15 @@ export function SectionedList({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   list: { flex: 1 },
-  floatingBar: { position: 'absolute', left: SPACING.sm, marginBottom: SPACING.sm },
+  floatingBar: {
+    position: 'absolute',
+    left: SPACING.sm,
+    bottom: 0,
+    paddingTop: SPACING.xs,
+    backgroundColor: colors.background,
+  },
   cell: { paddingHorizontal: CELL_PADDING },
   sectionTitle: { paddingTop: SPACING.sm, paddingBottom: 2 },
-});
+}));
