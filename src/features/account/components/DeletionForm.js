@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
@@ -17,6 +18,12 @@ const CONFIRMATION_WORD = 'DELETE';
 export function DeletionForm({ actionLabel, message, isPending, errorNotice, onConfirm }) {
   const localDataSummary = useSelector(selectLocalDataSummary);
   const [typedText, setTypedText] = useState('');
+
+  function handleConfirmPress() {
+    Keyboard.dismiss();
+    onConfirm();
+  }
+
   return (
     <FormScreen
       header={<ScreenHeader label="Account" title={actionLabel} />}
@@ -38,7 +45,7 @@ export function DeletionForm({ actionLabel, message, isPending, errorNotice, onC
             variant="danger"
             isLoading={isPending}
             disabled={typedText.trim().toUpperCase() !== CONFIRMATION_WORD}
-            onPress={onConfirm}
+            onPress={handleConfirmPress}
           />
         </>
       }

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { SPACING, TYPOGRAPHY, createStylesHook } from '../../../theme/theme';
 import { BrandHero } from './BrandHero';
 
-/** Sizes the title by the screen's width, so that it breaks at the same word on every phone. */
+/** Sizes the title by the screen's width, so that each of its lines fits on every phone. */
 function buildTitleStyle(screenWidth) {
   const fontSize = Math.min(Math.round(screenWidth / 10), TYPOGRAPHY.hero.fontSize);
   return { fontSize, lineHeight: Math.round(fontSize * 1.15) };

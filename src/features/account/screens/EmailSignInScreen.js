@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
@@ -33,6 +34,8 @@ export function EmailSignInScreen({ navigation }) {
   const handleSendPress = handleSubmit(({ email }) =>
     runRequest(() => api.requestEmailCode({ email }), {
       onSuccess: () => openCodeScreen(email, RESEND_DELAY_SEC),
+      // On a small phone, the keyboard covers the error.
+      onError: () => Keyboard.dismiss(),
     }),
   );
 

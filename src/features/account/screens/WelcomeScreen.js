@@ -9,7 +9,7 @@ import { SignInButtons } from '../components/SignInButtons';
 import { useErasePrompt } from '../useErasePrompt';
 
 const DEFAULT_HEADLINE = {
-  title: 'Every player gets a big entrance.',
+  title: 'Every player gets\na big entrance.',
   message: 'Walk-up songs and introductions from your phone. No signal needed.',
 };
 
@@ -49,7 +49,7 @@ export function WelcomeScreen() {
     <HeroScreen label="Fanfare" {...(status === 'expired' ? EXPIRED_HEADLINE : DEFAULT_HEADLINE)}>
       <SignInButtons />
       <Button
-        label={hasTeams ? 'Go to my teams, sign in later' : 'Set up now, sign in later'}
+        label={hasTeams ? 'Go to my teams' : 'Set up now, sign in later'}
         variant="plain"
         onPress={() => dispatch(localUseStarted())}
       />

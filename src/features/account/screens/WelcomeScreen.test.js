@@ -85,7 +85,7 @@ describe('a 401', () => {
   test('opens Welcome and keeps the teams and the cached tier', async () => {
     const { store } = await renderUnauthorized();
 
-    await pressControl('Go to my teams, sign in later');
+    await pressControl('Go to my teams');
 
     expect(screen.getByRole('button', { name: /^Comets/ })).toBeOnTheScreen();
     expect(selectTier(store.getState())).toBe('allstar');
