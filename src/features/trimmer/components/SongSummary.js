@@ -28,7 +28,7 @@ export function SongSummary({ clip, onChangePress }) {
       <View style={styles.row}>
         <Artwork libraryItemId={clip.libraryItemId} size={64} />
         <View accessible style={styles.texts}>
-          <AppText variant="title" numberOfLines={2}>
+          <AppText variant="title" numberOfLines={1}>
             {clip.title}
           </AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={1}>

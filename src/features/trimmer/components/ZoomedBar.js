@@ -18,7 +18,7 @@ function Playhead({ trimmer: { sharedRange, sharedViewport }, sharedPositionSec 
     const positionSec = clampNumber(sharedPositionSec.value, startSec, endSec);
     return { left: `${calculatePercent(positionSec, sharedViewport.value)}%` };
   });
-  return <Animated.View testID="playhead" style={[styles.playhead, positionStyle]} />;
+  return <Animated.View style={[styles.playhead, positionStyle]} />;
 }
 
 /** The part of the song around the clip, with its markers, its fade and the playhead. */

@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
   // The zoomed bar takes the height that a tall phone has to spare.
   timeline: {
     flexGrow: 1,
-    maxHeight: 220,
+    maxHeight: 208,
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.xs,
