@@ -107,6 +107,7 @@ function GameLineup({ team, onClose, onNewPlayerPress }) {
     <LineupList
       team={team}
       slots={slots}
+      initialIndex={game.currentIndex}
       hint="Tap a name to jump there. Drag or tap a handle to reorder. Switch off to bench."
       errorMessage={errorMessage}
       getRowProps={getRowProps}

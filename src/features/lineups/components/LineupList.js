@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useSelector } from 'react-redux';
@@ -10,19 +10,53 @@ import { SPACING } from '../../../theme/theme';
 import { selectTeamPlayers } from '../../records/recordSelectors';
 import { SPORTS } from '../../sports/sports';
 import { getIncludedPlayerIds, moveSlot } from '../lineupSlots';
-import { LineupRow } from './LineupRow';
+import { HANDLE_COLUMN_WIDTH, LineupRow, useLineupRowHeight } from './LineupRow';
 import { MoveBar } from './MoveBar';
 
-// Above Android's touch slop; with less, the list's pan gesture blocks scrolling.
-const DRAG_ACTIVATION_DISTANCE = 12;
+// The list's pan covers only the handles, where it activates before the scroll view can.
+const DRAG_PROPS = {
+  dragHitSlop: { left: 0, width: HANDLE_COLUMN_WIDTH },
+  activationDistance: 5,
+  // The list ignores touches until this spring settles.
+  animationConfig: { mass: 0.3, stiffness: 500, damping: 25, energyThreshold: 1e-4 },
+};
 
 function getSlotNumber(slots, { playerId, isIncluded }) {
   return isIncluded ? getIncludedPlayerIds(slots).indexOf(playerId) + 1 : null;
 }
 
+/** Returns list props that reveal `initialIndex` once, and `movingIndex` whenever it changes. */
+function useScrollToSlot(initialIndex, movingIndex) {
+  const listRef = useRef(null);
+  const rowHeight = useLineupRowHeight();
+  const isInitialScrollPendingRef = useRef(initialIndex > 0);
+
+  useEffect(() => {
+    if (movingIndex >= 0) {
+      listRef.current.scrollToIndex({ index: movingIndex, viewPosition: 0.5 });
+    }
+  }, [movingIndex]);
+
+  return {
+    ref: listRef,
+    getItemLayout: (data, index) => ({ index, length: rowHeight, offset: index * rowHeight }),
+    onContentSizeChange() {
+      if (isInitialScrollPendingRef.current) {
+        isInitialScrollPendingRef.current = false;
+        listRef.current.scrollToIndex({
+          index: initialIndex,
+          viewOffset: 2 * rowHeight,
+          animated: false,
+        });
+      }
+    },
+  };
+}
+
 /**
  * The `slots` of `team`, each with a switch. A row moves by a drag, or by a press on its handle and
- * then the MoveBar. `getRowProps(player)` returns further props of a LineupRow.
+ * then the MoveBar. `getRowProps(player)` returns further props of a LineupRow. The list opens
+ * scrolled to the slot at `initialIndex`.
  */
 export function LineupList({
   team,
@@ -30,22 +64,23 @@ export function LineupList({
   hint,
   errorMessage,
   isReadOnly = false,
+  initialIndex = 0,
   getRowProps,
   footer,
   onReorder,
   onIncludedChange,
 }) {
   const { haptics } = useServices();
-  const listRef = useRef(null);
   const players = useSelector(state => selectTeamPlayers(state, team.id));
   const [movingPlayerId, setMovingPlayerId] = useState(null);
   const movingIndex = slots.findIndex(slot => slot.playerId === movingPlayerId);
   const includedCount = getIncludedPlayerIds(slots).length;
   const findPlayer = playerId => players.find(player => player.id === playerId);
+  const scrollProps = useScrollToSlot(initialIndex, movingIndex);
 
-  function toggleMoveBar(playerId) {
+  function showMoveBar(playerId) {
     Keyboard.dismiss();
-    setMovingPlayerId(playerId === movingPlayerId ? null : playerId);
+    setMovingPlayerId(playerId);
   }
 
   function handleDragEnd({ data, from, to }) {
@@ -60,15 +95,10 @@ export function LineupList({
     const movedSlots = moveSlot(slots, movingIndex, toIndex);
     onReorder(movedSlots);
     haptics.triggerSelection();
-    listRef.current.scrollToIndex({ index: toIndex, viewPosition: 0.5 });
     const passedPlayer = findPlayer(slots[toIndex].playerId);
     AccessibilityInfo.announceForAccessibility(
       `Moved ${toIndex < movingIndex ? 'above' : 'below'} ${passedPlayer.firstName}`,
     );
-  }
-
-  function scrollToUnmeasuredRow({ index, averageItemLength }) {
-    listRef.current.scrollToOffset({ offset: index * averageItemLength });
   }
 
   function renderSlot({ item: slot, drag, isActive }) {
@@ -79,8 +109,8 @@ export function LineupList({
         slotNumber={getSlotNumber(slots, slot)}
         isMoving={isActive || player.id === movingPlayerId}
         isReadOnly={isReadOnly}
-        onHandlePress={() => toggleMoveBar(player.id)}
-        onDragStart={drag}
+        onHandlePress={() => showMoveBar(player.id)}
+        onDragStart={isActive ? undefined : drag}
         onIncludedChange={isIncluded => onIncludedChange(player.id, isIncluded)}
         {...getRowProps?.(player)}
       />
@@ -105,20 +135,19 @@ export function LineupList({
         )}
       </View>
       <DraggableFlatList
-        ref={listRef}
         data={slots}
         keyExtractor={slot => slot.playerId}
         renderItem={renderSlot}
         initialNumToRender={players.length}
         ListFooterComponent={footer}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         containerStyle={styles.list}
         onDragBegin={() => haptics.triggerImpact()}
         onPlaceholderIndexChange={() => haptics.triggerSelection()}
         onDragEnd={handleDragEnd}
-        onScrollToIndexFailed={scrollToUnmeasuredRow}
+        {...DRAG_PROPS}
+        {...scrollProps}
       />
       {movingIndex >= 0 && (
         <MoveBar

@@ -1,16 +1,28 @@
-import { View } from 'react-native';
+import { useContext } from 'react';
+import { View, useWindowDimensions } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, MaxFontScaleContext } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Toggle } from '../../../components/Toggle';
 import { Touchable } from '../../../components/Touchable';
-import { SPACING, createStylesHook } from '../../../theme/theme';
+import { SPACING, TYPOGRAPHY, createStylesHook } from '../../../theme/theme';
 import { PlayerAvatar } from '../../players/components/PlayerAvatar';
 import { formatFullName } from '../../players/playerName';
 
-// A drag that starts at touch down loses to the scroll view on Android, and leaves the row lifted.
-const DRAG_DELAY_MS = 100;
+const LIFT_DELAY_MS = 200;
+const HANDLE_WIDTH = 70;
+const ROW_MARGIN = SPACING.xs;
+
+/** The distance from the left edge of the list to the right edge of the handles. */
+export const HANDLE_COLUMN_WIDTH = SPACING.lg + HANDLE_WIDTH;
+
+/** The height of every row, margins included: room for two lines at the current text size. */
+export function useLineupRowHeight() {
+  const fontScale = Math.min(useWindowDimensions().fontScale, useContext(MaxFontScaleContext));
+  const textHeight = 2 * TYPOGRAPHY.bodyStrong.lineHeight * Math.max(fontScale, 1);
+  return Math.ceil(textHeight) + SPACING.xl;
+}
 
 /** `slotNumber` counts from 1, and is null for an excluded player. */
 export function LineupRow({
@@ -27,24 +39,35 @@ export function LineupRow({
   onIncludedChange,
 }) {
   const styles = useStyles();
+  const height = useLineupRowHeight() - 2 * ROW_MARGIN;
   const name = formatFullName(player);
   const isIncluded = slotNumber !== null;
   const textColor = isIncluded ? 'text' : 'textMuted';
   const slotText = isIncluded ? `Spot ${slotNumber}` : 'Not in the lineup';
 
   return (
-    <Card isSelected={isCurrent} style={[styles.card, isMoving && styles.movingCard]}>
+    <Card isSelected={isCurrent} style={[styles.card, isMoving && styles.movingCard, { height }]}>
       <Touchable
         aria-label={`Move ${name}`}
         aria-selected={isMoving}
         disabled={isReadOnly}
-        delayLongPress={DRAG_DELAY_MS}
+        delayLongPress={LIFT_DELAY_MS}
         style={styles.handle}
         onPress={onHandlePress}
+        // Unlike onPressIn, this starts no drag for a plain tap.
+        onPressMove={onDragStart}
         onLongPress={onDragStart}
       >
         <Icon name="drag-horizontal-variant" color={isMoving ? 'accentText' : 'textMuted'} />
-        <AppText variant="bodyStrong" color={textColor} isCentered isTabular style={styles.number}>
+        <AppText
+          variant="bodyStrong"
+          color={textColor}
+          isCentered
+          isTabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.number}
+        >
           {slotNumber ?? '–'}
         </AppText>
       </Touchable>
@@ -54,11 +77,10 @@ export function LineupRow({
         disabled={isReadOnly}
         style={styles.player}
         onPress={onPress ?? onHandlePress}
-        onLongPress={onDragStart}
       >
         <PlayerAvatar player={player} size={40} />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" color={textColor} numberOfLines={2}>
+          <AppText variant="bodyStrong" color={textColor} numberOfLines={caption ? 1 : 2}>
             {name}
           </AppText>
           {caption && (
@@ -84,10 +106,9 @@ export function LineupRow({
 
 const useStyles = createStylesHook(colors => ({
   card: {
-    minHeight: 60,
     flexDirection: 'row',
     marginHorizontal: SPACING.lg,
-    marginVertical: SPACING.xs,
+    marginVertical: ROW_MARGIN,
     padding: 0,
     paddingRight: SPACING.md,
   },
@@ -97,14 +118,19 @@ const useStyles = createStylesHook(colors => ({
     outlineStyle: 'solid',
     outlineColor: colors.accentText,
   },
-  handle: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md },
-  number: { minWidth: 36 },
+  handle: {
+    width: HANDLE_WIDTH,
+    touchAction: 'none',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.md,
+  },
+  number: { flex: 1 },
   player: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingVertical: SPACING.xs,
     paddingRight: SPACING.sm,
   },
   texts: { flex: 1 },

@@ -97,7 +97,7 @@ export function LineupBuilderScreen({ navigation, route }) {
       <LineupList
         team={team}
         slots={slotsField.value}
-        hint="Drag a handle, or tap a player to move them."
+        hint="Drag or tap a handle to reorder."
         errorMessage={slotsState.error?.message}
         isReadOnly={editRestriction !== null}
         onReorder={slotsField.onChange}
