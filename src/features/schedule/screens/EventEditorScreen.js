@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
@@ -8,6 +9,7 @@ import { FormTextField } from '../../../components/FormTextField';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useDiscardPrompt } from '../../../components/useDiscardPrompt';
 import { toastShown } from '../../../store/toastSlice';
+import { SPACING } from '../../../theme/theme';
 import { formatMatchup } from '../../game/gameText';
 import { useOpenPlans } from '../../plans/useOpenPlans';
 import { DeleteButton } from '../../players/components/DeleteButton';
@@ -81,6 +83,20 @@ export function EventEditorScreen({ navigation, route }) {
     />
   );
 
+  const footer = (
+    <View style={styles.actions}>
+      {!eventId && (
+        <Button
+          label="Save and add another"
+          variant="secondary"
+          style={styles.addAnother}
+          onPress={createSaveHandler(startNextEvent)}
+        />
+      )}
+      <Button label="Save" style={styles.save} onPress={createSaveHandler(closeEditor)} />
+    </View>
+  );
+
   return (
     <FormScreen
       header={
@@ -90,7 +106,7 @@ export function EventEditorScreen({ navigation, route }) {
           right={deleteButton}
         />
       }
-      footer={<Button label="Save" onPress={createSaveHandler(closeEditor)} />}
+      footer={footer}
     >
       {/* First, so that the inline picker on iOS opens within the viewport. */}
       <StartTimeField value={startsAtField.value} onChange={startsAtField.onChange} />
@@ -114,14 +130,12 @@ export function EventEditorScreen({ navigation, route }) {
         returnKeyType="done"
       />
       <HomeAwayField value={homeField.value} onChange={homeField.onChange} />
-      {!eventId && (
-        <Button
-          label="Save and add another"
-          icon="plus"
-          variant="accentOutline"
-          onPress={createSaveHandler(startNextEvent)}
-        />
-      )}
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  addAnother: { flex: 2.4 },
+  save: { flex: 1 },
+});

@@ -14,10 +14,10 @@ import { selectScheduleEntries } from '../scheduleSelectors';
 function LockedSchedule({ restriction, hasEvents }) {
   const openPlans = useOpenPlans();
   const message = hasEvents
-    ? 'Your games are still saved. They come back as soon as you have Pro or All-Star.'
-    : 'Keep the season’s games here, and start each one with the opponent filled in.';
+    ? 'Your games are saved, and come back with your plan.'
+    : 'Plan the season, then tap a game to start it.';
   return (
-    <EmptyState icon="lock" title="The schedule comes with Pro" message={message}>
+    <EmptyState icon="lock" title="Schedule needs Pro" message={message}>
       <Button label="See plans" variant="accentOutline" onPress={() => openPlans(restriction)} />
     </EmptyState>
   );
