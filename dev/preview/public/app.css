@@ -24,6 +24,15 @@ textarea {
   outline: none;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout. React Navigation's web stack sets display: none,
+ * under which FlashList measures every row as 0 px and mounts them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #launch-status {
   margin: auto;
   padding: 32px;
