@@ -23,6 +23,7 @@ function buildBundle(platform) {
     // Xcode and Gradle do not minify either, because Hermes compiles the bundle.
     '--minify=false',
     '--entry-file=index.js',
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ];
