@@ -16,10 +16,15 @@ import { useOpenPlans } from '../../plans/useOpenPlans';
 import { selectTeams } from '../../records/recordSelectors';
 import { TeamCard } from '../components/TeamCard';
 
+// Teams stays mounted under Game Mode, where each action must re-render only these cards.
+function LiveGameCards() {
+  const activeGames = useSelector(selectActiveGames);
+  return activeGames.map(game => <LiveGameCard key={game.id} game={game} />);
+}
+
 export function TeamsScreen({ navigation }) {
   const openPlans = useOpenPlans();
   const teams = useSelector(selectTeams);
-  const activeGames = useSelector(selectActiveGames);
   const addRestriction = useSelector(selectAddTeamRestriction);
 
   function handleAddPress() {
@@ -58,9 +63,7 @@ export function TeamsScreen({ navigation }) {
         </>
       ) : (
         <ScrollView contentContainerStyle={styles.list}>
-          {activeGames.map(game => (
-            <LiveGameCard key={game.id} game={game} />
-          ))}
+          <LiveGameCards />
           <PlanNotice />
           {teams.map(team => (
             <TeamCard key={team.id} team={team} />
