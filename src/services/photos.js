@@ -64,18 +64,13 @@ async function deleteTemporaryCopies() {
 }
 
 async function storeCroppedImage({ path }) {
-  try {
-    // On Android, mkdir rejects when the directory exists.
-    if (!(await FileSystem.exists(PHOTO_DIRECTORY))) {
-      await FileSystem.mkdir(PHOTO_DIRECTORY);
-    }
-    const fileName = `${createId()}.jpg`;
-    await FileSystem.cp(path, getPhotoPath(fileName));
-    return { status: 'picked', fileName };
-  } finally {
-    // On Android, `path` is outside CROPPER_DIRECTORY, beside an intermediate copy.
-    await deleteFiles(Util.dirname(path.replace('file://', ''))).catch(ignoreCleanupError);
+  // On Android, mkdir rejects when the directory exists.
+  if (!(await FileSystem.exists(PHOTO_DIRECTORY))) {
+    await FileSystem.mkdir(PHOTO_DIRECTORY);
   }
+  const fileName = `${createId()}.jpg`;
+  await FileSystem.cp(path, getPhotoPath(fileName));
+  return { status: 'picked', fileName };
 }
 
 async function pickAndCropImage(source) {

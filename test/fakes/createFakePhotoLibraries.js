@@ -1,7 +1,6 @@
 import { posix as path } from 'path';
 
 const UUID = '3F2504E0-4F89-11D3-9A0C-0305E82C3301';
-const ANDROID_PICTURES_DIRECTORY = '/storage/Android/data/app.fanfare/files/Pictures';
 
 // Where the native side of each library writes. The cropper returns the last of `cropperPaths`.
 const LAYOUTS_BY_PLATFORM = {
@@ -16,8 +15,8 @@ const LAYOUTS_BY_PLATFORM = {
     pickerPath: `/app/cache/rn_image_picker_lib_temp_${UUID}.jpg`,
     cropperPaths: [
       '/app/cache/react-native-image-crop-picker/cropped.jpg',
-      `${ANDROID_PICTURES_DIRECTORY}/resized.jpg`,
-      `${ANDROID_PICTURES_DIRECTORY}/compressed.jpg`,
+      '/app/cache/react-native-image-crop-picker/resized.jpg',
+      '/app/cache/react-native-image-crop-picker/compressed.jpg',
     ],
     cropperScheme: 'file://',
   },
