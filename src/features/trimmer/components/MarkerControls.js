@@ -92,7 +92,7 @@ const useStyles = createStylesHook(colors => ({
   markerButton: { flex: 1, alignItems: 'center', padding: SPACING.sm, borderWidth: 2 },
   stepButton: {
     flex: 1,
-    minHeight: 60,
+    minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,

@@ -21,12 +21,12 @@ const NOTICE_BY_STATUS = {
 };
 
 /** The song of `clip`, and the reason if it cannot play now. */
-export function SongSummary({ clip, onChangePress }) {
+export function SongSummary({ clip, isCompact, onChangePress }) {
   const notice = NOTICE_BY_STATUS[useSelector(state => selectClipStatus(state, clip.id))];
   return (
     <>
       <View style={styles.row}>
-        <Artwork libraryItemId={clip.libraryItemId} size={64} />
+        <Artwork libraryItemId={clip.libraryItemId} size={isCompact ? 48 : 64} />
         <View accessible style={styles.texts}>
           <AppText variant="title" numberOfLines={1}>
             {clip.title}

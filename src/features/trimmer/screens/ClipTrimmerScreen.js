@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -19,6 +19,9 @@ import { SongSummary } from '../components/SongSummary';
 import { ZoomedBar } from '../components/ZoomedBar';
 import { useClipPreview } from '../useClipPreview';
 import { useTrimmer } from '../useTrimmer';
+
+// In a shorter window, the regular spacing pushes the length field below the footer.
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 /** Goes back to the picker if it is in the stack, after `onBeforeClose`; otherwise pushes it. */
 function showSongPicker(navigation, clipRequest, onBeforeClose) {
@@ -59,6 +62,7 @@ function UnusableSong({ header, clip, clipRequest }) {
 function ClipEditor({ header, clip, clipRequest }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   const trimmer = useTrimmer(clip);
   const draftClip = { ...clip, ...trimmer.range };
   const preview = useClipPreview(draftClip, trimmer);
@@ -90,9 +94,14 @@ function ClipEditor({ header, clip, clipRequest }) {
   );
 
   return (
-    <FormScreen header={header} footer={footer} contentStyle={styles.content}>
+    <FormScreen
+      header={header}
+      footer={footer}
+      contentStyle={[styles.content, isCompact && styles.compactContent]}
+    >
       <SongSummary
         clip={clip}
+        isCompact={isCompact}
         onChangePress={() => showSongPicker(navigation, clipRequest, skipDiscardPrompt)}
       />
       <Card style={styles.timeline}>
@@ -114,14 +123,15 @@ export function ClipTrimmerScreen({ route }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.xs },
+  compactContent: { gap: SPACING.sm, paddingTop: 0 },
   // The zoomed bar takes the height that a tall phone has to spare.
   timeline: {
     flexGrow: 1,
     maxHeight: 208,
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
+    paddingTop: 0,
+    paddingBottom: SPACING.xs,
     overflow: 'hidden',
   },
   actions: { flexDirection: 'row', gap: SPACING.sm },
