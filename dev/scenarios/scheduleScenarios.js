@@ -24,6 +24,10 @@ export const scheduleScenarios = {
   'schedule-tab-empty': buildTabScenario({ events: [], games: [] }),
   'schedule-tab-locked': buildTabScenario({ ...FREE_PLAN, events: [], games: [] }),
   'schedule-tab-lapsed': buildTabScenario(FREE_PLAN),
+  'schedule-tab-unconfirmed-plan': {
+    ...buildTabScenario({ entitlement: { checkedAt: '2020-01-01T00:00:00Z' } }),
+    configureServices: services => services.billing.setOutcome('unavailable'),
+  },
   'schedule-editor-new': buildEditorScenario(),
   'schedule-editor-time': buildEditorScenario('event-1', [{ press: 'Time:' }]),
   'schedule-editor-errors': buildEditorScenario('event-2', [

@@ -24,6 +24,17 @@ export function useLineupRowHeight() {
   return Math.ceil(textHeight) + SPACING.xl;
 }
 
+/** A read-only row keeps its text at full contrast, which a disabled Touchable would not. */
+function RowControl({ isReadOnly, style, children, ...touchableProps }) {
+  return isReadOnly ? (
+    <View style={style}>{children}</View>
+  ) : (
+    <Touchable style={style} {...touchableProps}>
+      {children}
+    </Touchable>
+  );
+}
+
 /** `slotNumber` counts from 1, and is null for an excluded player. */
 export function LineupRow({
   player,
@@ -47,10 +58,10 @@ export function LineupRow({
 
   return (
     <Card isSelected={isCurrent} style={[styles.card, isMoving && styles.movingCard, { height }]}>
-      <Touchable
+      <RowControl
         aria-label={`Move ${name}`}
         aria-selected={isMoving}
-        disabled={isReadOnly}
+        isReadOnly={isReadOnly}
         delayLongPress={LIFT_DELAY_MS}
         style={styles.handle}
         onPress={onHandlePress}
@@ -58,7 +69,10 @@ export function LineupRow({
         onPressMove={onDragStart}
         onLongPress={onDragStart}
       >
-        <Icon name="drag-horizontal-variant" color={isMoving ? 'accentText' : 'textMuted'} />
+        <Icon
+          name={isReadOnly ? 'lock-outline' : 'drag-horizontal-variant'}
+          color={isMoving ? 'accentText' : 'textMuted'}
+        />
         <AppText
           variant="bodyStrong"
           color={textColor}
@@ -70,11 +84,11 @@ export function LineupRow({
         >
           {slotNumber ?? '–'}
         </AppText>
-      </Touchable>
-      <Touchable
+      </RowControl>
+      <RowControl
         aria-label={pressLabel ?? name}
         aria-valuetext={caption ?? slotText}
-        disabled={isReadOnly}
+        isReadOnly={isReadOnly}
         style={styles.player}
         onPress={onPress ?? onHandlePress}
       >
@@ -93,7 +107,7 @@ export function LineupRow({
             </AppText>
           )}
         </View>
-      </Touchable>
+      </RowControl>
       <Toggle
         label={`Include ${name}`}
         value={isIncluded}

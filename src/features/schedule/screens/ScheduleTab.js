@@ -1,21 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { SPACING } from '../../../theme/theme';
 import { ResultsLink } from '../../game/components/ResultsLink';
-import { selectFeatureRestriction } from '../../plans/tierRules';
+import { selectConfirmationPrompt } from '../../plans/planText';
+import { selectConfirmationStatus, selectFeatureRestriction } from '../../plans/tierRules';
+import { useConfirmPlanAction } from '../../plans/useConfirmPlanAction';
 import { useOpenPlans } from '../../plans/useOpenPlans';
 import { EventList } from '../components/EventList';
 import { selectScheduleEntries } from '../scheduleSelectors';
 
 function LockedSchedule({ restriction, hasEvents }) {
   const openPlans = useOpenPlans();
+  const confirmPlanAction = useConfirmPlanAction();
+  const confirmationPrompt = useSelector(selectConfirmationPrompt, shallowEqual);
+  const isPlanUnconfirmed = useSelector(selectConfirmationStatus) === 'overdue';
+
+  if (isPlanUnconfirmed) {
+    return (
+      <EmptyState icon="lock" {...confirmationPrompt}>
+        <Button variant="accentOutline" {...confirmPlanAction} />
+      </EmptyState>
+    );
+  }
   const message = hasEvents
     ? 'Your games are saved, and come back with your plan.'
-    : 'Plan the season, then tap a game to start it.';
+    : 'Enter the season once, then start each game with a tap.';
   return (
     <EmptyState icon="lock" title="Schedule needs Pro" message={message}>
       <Button label="See plans" variant="accentOutline" onPress={() => openPlans(restriction)} />

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { FakeBilling } from '../../../../dev/FakeBilling';
 import { buildEvent, buildFinishedGame, buildPlayer, buildTeam } from '../../../../test/builders';
 import { advanceClock } from '../../../../test/gameSupport';
 import { performAction, pressControl, renderApp, typeText } from '../../../../test/renderApp';
@@ -7,9 +8,13 @@ import { performAction, pressControl, renderApp, typeText } from '../../../../te
 const TWO_DAYS_MS = 48 * 60 * 60 * 1000;
 const FREE_TIER = { entitlement: { tier: 'free' } };
 
-function renderSchedule(data) {
+function renderSchedule(data, services) {
   const routes = [{ name: 'TeamDetail', params: { teamId: 'team-1', screen: 'Schedule' } }];
-  return renderApp({ data: { teams: [buildTeam()], players: [buildPlayer()], ...data }, routes });
+  return renderApp({
+    data: { teams: [buildTeam()], players: [buildPlayer()], ...data },
+    routes,
+    services,
+  });
 }
 
 test('lists an event after it is added', async () => {
@@ -62,6 +67,16 @@ test('the lock on the free tier leads to Plans', async () => {
   await pressControl('See plans');
 
   expect(screen.getByRole('heading', { name: 'Plans' })).toBeOnTheScreen();
+});
+
+test('the lock asks for confirmation, not a purchase, while a paid plan is unconfirmed', async () => {
+  await renderSchedule(
+    { entitlement: { tier: 'pro', checkedAt: '2020-01-01T00:00:00Z' } },
+    { billing: new FakeBilling({ outcome: 'unavailable' }) },
+  );
+
+  expect(screen.getByRole('heading', { name: /to confirm your plan$/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'See plans' })).toBeNull();
 });
 
 test.each([
