@@ -9,8 +9,8 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { TextField } from '../../../components/TextField';
 import { ManageSubscriptionButton } from '../../plans/components/ManageSubscriptionButton';
 import { selectLocalDataSummary } from '../localDataText';
-import { Headline } from './Headline';
-import { SummaryCard } from './SummaryCard';
+import { Headline } from '../../../components/Headline';
+import { SummaryCard } from '../../../components/SummaryCard';
 
 const CONFIRMATION_WORD = 'DELETE';
 

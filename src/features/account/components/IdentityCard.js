@@ -6,7 +6,7 @@ import { SPACING, createStylesHook } from '../../../theme/theme';
 import { selectAccount, selectIsSignedIn } from '../accountSlice';
 import { PROVIDERS } from '../signInText';
 import { SignInButtons } from './SignInButtons';
-import { SummaryCard } from './SummaryCard';
+import { SummaryCard } from '../../../components/SummaryCard';
 
 /** The signed-in user, or the buttons that sign in. */
 export function IdentityCard() {

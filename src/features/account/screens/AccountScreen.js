@@ -11,7 +11,7 @@ import { PlanStatusCard } from '../../plans/components/PlanStatusCard';
 import { selectIsSignedIn } from '../accountSlice';
 import { IdentityCard } from '../components/IdentityCard';
 import { SignOutButton } from '../components/SignOutButton';
-import { SummaryCard } from '../components/SummaryCard';
+import { SummaryCard } from '../../../components/SummaryCard';
 import { selectLocalDataSummary } from '../localDataText';
 
 export function AccountScreen({ navigation }) {

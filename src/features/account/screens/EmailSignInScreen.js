@@ -10,7 +10,7 @@ import { Notice } from '../../../components/Notice';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useServices } from '../../../store/ServicesContext';
 import { selectAccount } from '../accountSlice';
-import { Headline } from '../components/Headline';
+import { Headline } from '../../../components/Headline';
 import { CODE_LENGTH, RESEND_DELAY_SEC, emailFormSchema } from '../signInRules';
 import { formatSignInError } from '../signInText';
 import { useRequest } from '../useRequest';

@@ -10,7 +10,7 @@ import { useServices } from '../../../store/ServicesContext';
 import { toastShown } from '../../../store/toastSlice';
 import { selectIsSignedOut } from '../accountSlice';
 import { CodeInput } from '../components/CodeInput';
-import { Headline } from '../components/Headline';
+import { Headline } from '../../../components/Headline';
 import { ResendCodeButton } from '../components/ResendCodeButton';
 import { signInWithEmailCode } from '../signInCommands';
 import { CODE_LENGTH, RESEND_DELAY_SEC } from '../signInRules';

@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { selectTeams } from '../../records/recordSelectors';
 import { attemptErase } from '../accountCommands';
 import { localUseStarted, selectAccount, signedOut } from '../accountSlice';
-import { HeroScreen } from '../components/HeroScreen';
+import { HeroScreen } from '../../../components/HeroScreen';
 import { SignInButtons } from '../components/SignInButtons';
 import { useErasePrompt } from '../useErasePrompt';
 

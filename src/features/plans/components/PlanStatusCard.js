@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
 import { Tag } from '../../../components/Tag';
-import { SummaryCard } from '../../account/components/SummaryCard';
+import { SummaryCard } from '../../../components/SummaryCard';
 import { selectEntitlement } from '../entitlementSlice';
 import { TIER_LABELS, formatPlanSummary } from '../planText';
 import { selectConfirmationStatus } from '../tierRules';

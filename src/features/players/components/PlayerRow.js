@@ -13,7 +13,7 @@ import { SPORTS } from '../../sports/sports';
 import { selectIntroSummary } from '../introSummary';
 import { formatFullName, formatJersey } from '../playerName';
 import { PlayerAvatar } from './PlayerAvatar';
-import { SplitCard } from './SplitCard';
+import { SplitCard } from '../../../components/SplitCard';
 
 function formatSummary({ text, clip }) {
   return clip ? `${text} · ${formatTime(clip.endSec - clip.startSec)}` : text;

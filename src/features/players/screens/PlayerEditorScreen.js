@@ -1,15 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/FormScreen';
+import { SaveButtons } from '../../../components/SaveButtons';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useDiscardPrompt } from '../../../components/useDiscardPrompt';
 import { toastShown } from '../../../store/toastSlice';
-import { SPACING } from '../../../theme/theme';
 import { selectAddPlayerRestriction, selectEditPlayerRestriction } from '../../plans/tierRules';
 import { useOpenPlans } from '../../plans/useOpenPlans';
 import {
@@ -20,7 +18,7 @@ import {
 } from '../../records/recordSelectors';
 import { AnnouncerSection } from '../components/AnnouncerSection';
 import { ClipField } from '../components/ClipField';
-import { DeleteButton } from '../components/DeleteButton';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { PlayerDetailsFields } from '../components/PlayerDetailsFields';
 import { ReadOnlyEditor } from '../components/ReadOnlyEditor';
 import { deletePlayer, savePlayer } from '../playerCommands';
@@ -90,17 +88,11 @@ function PlayerEditor({ navigation, teamId, playerId, onAddAnother }) {
   }
 
   const footer = (
-    <View style={styles.buttons}>
-      {!playerId && (
-        <Button
-          label="Save and add another"
-          variant="secondary"
-          style={styles.addAnotherButton}
-          onPress={createSaveHandler(onAddAnother)}
-        />
-      )}
-      <Button label="Save" style={styles.saveButton} onPress={createSaveHandler(closeEditor)} />
-    </View>
+    <SaveButtons
+      isNewRecord={!playerId}
+      onSave={createSaveHandler(closeEditor)}
+      onSaveAndAdd={createSaveHandler(onAddAnother)}
+    />
   );
 
   return (
@@ -151,9 +143,3 @@ export function PlayerEditorScreen({ navigation, route }) {
     />
   ) : null;
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  addAnotherButton: { flex: 2.4 },
-  saveButton: { flex: 1 },
-});

@@ -6,7 +6,7 @@ import { Tag } from '../../../components/Tag';
 import { SPACING } from '../../../theme/theme';
 import { formatMatchup, formatResult } from '../../game/gameText';
 import { getOutcome } from '../../game/scoreboard';
-import { SplitCard } from '../../players/components/SplitCard';
+import { SplitCard } from '../../../components/SplitCard';
 import { formatEventDate, formatEventTime, formatTimeOfDay } from '../eventText';
 import { DateTile } from './DateTile';
 

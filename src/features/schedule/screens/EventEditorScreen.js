@@ -1,18 +1,16 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/FormScreen';
 import { FormTextField } from '../../../components/FormTextField';
+import { SaveButtons } from '../../../components/SaveButtons';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useDiscardPrompt } from '../../../components/useDiscardPrompt';
 import { toastShown } from '../../../store/toastSlice';
-import { SPACING } from '../../../theme/theme';
 import { formatMatchup } from '../../game/gameText';
 import { useOpenPlans } from '../../plans/useOpenPlans';
-import { DeleteButton } from '../../players/components/DeleteButton';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { selectEvent, selectTeam, selectTeamEvents } from '../../records/recordSelectors';
 import { eventDeleted } from '../../records/recordsSlice';
 import { HomeAwayField } from '../components/HomeAwayField';
@@ -84,17 +82,11 @@ export function EventEditorScreen({ navigation, route }) {
   );
 
   const footer = (
-    <View style={styles.actions}>
-      {!eventId && (
-        <Button
-          label="Save and add another"
-          variant="secondary"
-          style={styles.addAnother}
-          onPress={createSaveHandler(startNextEvent)}
-        />
-      )}
-      <Button label="Save" style={styles.save} onPress={createSaveHandler(closeEditor)} />
-    </View>
+    <SaveButtons
+      isNewRecord={!eventId}
+      onSave={createSaveHandler(closeEditor)}
+      onSaveAndAdd={createSaveHandler(startNextEvent)}
+    />
   );
 
   return (
@@ -133,9 +125,3 @@ export function EventEditorScreen({ navigation, route }) {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
-  addAnother: { flex: 2.4 },
-  save: { flex: 1 },
-});

@@ -10,7 +10,7 @@ import { useDiscardPrompt } from '../../../components/useDiscardPrompt';
 import { selectEditTeamRestriction } from '../../plans/tierRules';
 import { useOpenPlans } from '../../plans/useOpenPlans';
 import { ClipField } from '../../players/components/ClipField';
-import { DeleteButton } from '../../players/components/DeleteButton';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { ReadOnlyEditor } from '../../players/components/ReadOnlyEditor';
 import { selectClip, selectTeam } from '../../records/recordSelectors';
 import { SPORTS } from '../../sports/sports';

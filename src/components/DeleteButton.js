@@ -1,5 +1,5 @@
-import { useDialog } from '../../../components/DialogProvider';
-import { IconButton } from '../../../components/IconButton';
+import { useDialog } from './DialogProvider';
+import { IconButton } from './IconButton';
 
 /** An editor's header button, which calls `onConfirm` after a confirmation that shows `message`. */
 export function DeleteButton({ label, name, message, onConfirm }) {
