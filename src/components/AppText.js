@@ -26,6 +26,7 @@ export function AppText({
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
+        textProps.adjustsFontSizeToFit && styles.shrinkable,
       ]}
       {...textProps}
     />
@@ -34,5 +35,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
+  // With a fixed lineHeight, iOS can shrink adjustsFontSizeToFit text all the way to 4 pt.
+  shrinkable: { lineHeight: undefined },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -44,7 +44,8 @@ export function PillGroup({ label, options, value, onChange, isTabList = false, 
 const useStyles = createStylesHook(colors => ({
   group: { flexDirection: 'row', gap: SPACING.sm },
   pill: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',

@@ -9,7 +9,7 @@ const SHARED_COLORS = {
   white: '#FFFFFF',
 };
 
-export const THEMES = {
+const THEMES = {
   dark: {
     name: 'dark',
     colors: {

@@ -8,6 +8,7 @@ import { clampNumber } from '../../../utils/clampNumber';
 import { PlayerAvatar } from '../../players/components/PlayerAvatar';
 import { getBattingPlayerIds } from '../battingOrder';
 import { formatBatterLabel } from '../gameText';
+import { estimateNameWidthEm } from '../nameWidth';
 import { IntroProgress } from './IntroProgress';
 
 // The card uses the first of these that its height allows.
@@ -17,9 +18,6 @@ const CARD_SIZES = [
   { minHeight: 0, avatarSize: 34, jerseyFontSize: 24, nameFontSize: 28, isSingleLine: true },
 ];
 const MIN_NAME_FONT_SIZE = 20;
-
-// The mean advance width of Outfit ExtraBold's letters, as a fraction of the font size.
-const CHARACTER_WIDTH_RATIO = 0.58;
 
 // The screen's margins, the card's padding, and the gap beside the avatar.
 const NAME_HORIZONTAL_INSET = 5 * SPACING.lg;
@@ -33,15 +31,13 @@ function buildFontStyle(fontSize, lineHeightRatio) {
 }
 
 function BatterName({ player, width, maxFontSize, isSingleLine }) {
-  const characterCount = Math.max(player.firstName.length, player.lastName?.length ?? 0);
-  const fittingFontSize = Math.floor(width / (characterCount * CHARACTER_WIDTH_RATIO));
+  const widthEm = Math.max(...[player.firstName, player.lastName ?? ''].map(estimateNameWidthEm));
+  const fittingFontSize = Math.floor(width / widthEm);
   const fontSize = clampNumber(fittingFontSize, MIN_NAME_FONT_SIZE, maxFontSize);
   const textProps = {
     variant: 'hero',
     color: 'onAccent',
     allowFontScaling: false,
-    adjustsFontSizeToFit: true,
-    minimumFontScale: 0.7,
     style: buildFontStyle(fontSize, 1.14),
   };
   const wrapsFirstName = !isSingleLine && fittingFontSize < MIN_NAME_FONT_SIZE;
