@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS, SPACING, createStylesHook } from '../theme/theme';
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 
 /** Places a label above a form control, and its error or hint below. */
 export function Field({ label, hint, errorMessage, style, children }) {
@@ -11,11 +12,7 @@ export function Field({ label, hint, errorMessage, style, children }) {
         {label}
       </AppText>
       {children}
-      {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      {errorMessage ? <ErrorText message={errorMessage} /> : null}
       {hint && !errorMessage ? (
         <AppText variant="caption" color="textMuted">
           {hint}

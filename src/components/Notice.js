@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 const TONES = {
   accent: { background: 'accentSubtle', border: 'accentBorder', foreground: 'accentText' },
@@ -14,6 +15,7 @@ export function Notice({ title, message, icon, tone = 'accent', style, children 
   const { colors } = useTheme();
   const { background, border, foreground } = TONES[tone];
   const defaultIcon = tone === 'danger' ? 'alert-circle' : 'information';
+  useErrorAnnouncement(tone === 'danger' && (message ?? title));
   return (
     <View
       style={[

@@ -4,6 +4,7 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useSelector } from 'react-redux';
 
 import { AppText } from '../../../components/AppText';
+import { ErrorText } from '../../../components/ErrorText';
 import { SectionHeader } from '../../../components/Section';
 import { useServices } from '../../../store/ServicesContext';
 import { SPACING } from '../../../theme/theme';
@@ -123,14 +124,10 @@ export function LineupList({
         <SectionHeader
           title={`${includedCount} of ${players.length} ${SPORTS[team.sport].lineupVerb}`}
         />
-        {!isReadOnly && (
-          <AppText
-            role={errorMessage ? 'alert' : undefined}
-            aria-live="polite"
-            variant="caption"
-            color={errorMessage ? 'danger' : 'textMuted'}
-          >
-            {errorMessage ?? hint}
+        {errorMessage && <ErrorText message={errorMessage} />}
+        {!errorMessage && !isReadOnly && (
+          <AppText variant="caption" color="textMuted">
+            {hint}
           </AppText>
         )}
       </View>

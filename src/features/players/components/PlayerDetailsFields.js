@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { ErrorText } from '../../../components/ErrorText';
 import { FormTextField } from '../../../components/FormTextField';
 import { SelectField } from '../../../components/SelectField';
 import { SPACING } from '../../../theme/theme';
@@ -48,11 +48,7 @@ export function PlayerDetailsFields({ form, draft, sport, autoFocus, pickPhoto }
           onChange={positionField.onChange}
         />
       </View>
-      {jerseyErrorMessage && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
-          {jerseyErrorMessage}
-        </AppText>
-      )}
+      {jerseyErrorMessage && <ErrorText message={jerseyErrorMessage} />}
       <View style={styles.row}>
         <FormTextField
           {...NAME_INPUT_PROPS}
