@@ -21,12 +21,13 @@ export function SignOutButton() {
       message:
         'Teams belong to this phone, not to your account. They stay here for whoever uses Fanfare next, unless you erase them.',
       actions: [
-        { label: 'Sign out, keep teams', onPress: () => dispatch(signOut()) },
+        // Listed last, this would be where the confirmation's button appears, under a double tap.
         {
           label: 'Sign out, erase teams',
           variant: 'dangerOutline',
           onPress: () => showErasePrompt(signOutAndErase),
         },
+        { label: 'Sign out, keep teams', onPress: () => dispatch(signOut()) },
       ],
     });
   }
