@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
@@ -45,6 +46,8 @@ export function SectionedList({
   const listRef = useRef(null);
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  // The index's letters do not fit above the keyboard.
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const itemCount = sections.reduce((count, section) => count + section.items.length, 0);
   // A list that nearly fits the screen needs no index and no letter headers.
   const hasIndex = isAlphabetical && itemCount >= MIN_INDEXED_ITEM_COUNT;
@@ -99,7 +102,7 @@ export function SectionedList({
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
       />
-      {hasIndex && (
+      {hasIndex && !isKeyboardVisible && (
         <AlphabetIndex
           letters={sections.map(section => section.title)}
           onSelect={scrollToSection}
