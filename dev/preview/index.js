@@ -4,7 +4,7 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
 import { App } from '../../src/App';
 import { createApplication } from '../../src/createApplication';
-import { buildSampleData } from '../sampleData';
+import { buildSampleData, buildSampleGame } from '../sampleData';
 import { scenarios } from '../scenarios';
 import { findScreenProblems } from '../screenshots/checks/findScreenProblems';
 import { waitForStableScreen } from '../screenshots/checks/waitForStableScreen';
@@ -19,7 +19,9 @@ async function prepareSavedData() {
   const { apiUrl } = await settingsResponse.json();
   const services = createPreviewServices(apiUrl);
   // An end-to-end test sets previewLaunchOptions before the page loads.
-  const { data = buildSampleData(), routes } = window.previewLaunchOptions ?? {};
+  const { data = buildSampleData(), routes } = window.previewLaunchOptions ?? {
+    data: buildSampleData({ activeGames: [buildSampleGame()] }),
+  };
   await seedOnFirstVisit(services.storage, data);
   return { services, routes };
 }

@@ -15,7 +15,7 @@
       <header>
         <p class="eyebrow">Browser preview</p>
         <h1>Fanfare</h1>
-        <p class="hint">To hear an intro, open a team, start a game and press Play.</p>
+        <p class="hint">The sample data opens in a game. Press Play to hear an intro.</p>
       </header>
       <fieldset id="controls" disabled>
         <div role="group" aria-labelledby="reset-label">
