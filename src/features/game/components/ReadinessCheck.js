@@ -1,4 +1,4 @@
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import { Badge } from '../../../components/Badge';
 import { IconButton } from '../../../components/IconButton';
@@ -9,16 +9,15 @@ import { useOpenPlans } from '../../plans/useOpenPlans';
 import { usePreviewPlayback } from '../../playback/usePreviewPlayback';
 import { PlayerAvatar } from '../../players/components/PlayerAvatar';
 import { selectIntroSummary } from '../../players/introSummary';
-import { formatFullName, formatOwnerLabel } from '../../players/playerName';
-import { playerSaved } from '../../records/recordsSlice';
-import { useClipSelection } from '../../songs/useClipSelection';
+import { formatFullName } from '../../players/playerName';
+import { useRosterSongSelection } from '../../players/useRosterSongSelection';
 
 const SOUND_CHECK = { previewId: 'soundCheck', announcementText: 'Sound check. One, two, three.' };
 
 const selectSummary = (state, player) =>
   selectIntroSummary(state, player, selectHasFeature(state, 'announcer'));
 
-function ProblemRow({ player, onChooseClip }) {
+function ProblemRow({ player, onChooseSong }) {
   const openPlans = useOpenPlans();
   const { text } = useSelector(state => selectSummary(state, player), shallowEqual);
   const restriction = useSelector(state => selectEditPlayerRestriction(state, player.id));
@@ -29,7 +28,7 @@ function ProblemRow({ player, onChooseClip }) {
       subtitle={`${text} · Choose a song`}
       subtitleColor="danger"
       left={<PlayerAvatar player={player} />}
-      onPress={() => (restriction ? openPlans(restriction) : onChooseClip())}
+      onPress={() => (restriction ? openPlans(restriction) : onChooseSong())}
     />
   );
 }
@@ -59,30 +58,16 @@ function SoundCheckRow({ players }) {
 
 /** Lists the `players` whose intro has a problem, each leading to the picker, and a sound check. */
 export function ReadinessCheck({ players }) {
-  const dispatch = useDispatch();
+  const chooseSong = useRosterSongSelection();
   const problemPlayers = useSelector(
     state => players.filter(player => selectSummary(state, player).isProblem),
     shallowEqual,
   );
-  const openClipEditor = useClipSelection((playerId, clip) =>
-    dispatch(playerSaved({ player: players.find(player => player.id === playerId), clip })),
-  );
-
-  function chooseClip(player) {
-    const { id: playerId, teamId } = player;
-    openClipEditor({
-      field: playerId,
-      clip: null,
-      teamId,
-      playerId,
-      ownerLabel: formatOwnerLabel(player),
-    });
-  }
 
   return (
     <Section title="Before you start">
       {problemPlayers.map(player => (
-        <ProblemRow key={player.id} player={player} onChooseClip={() => chooseClip(player)} />
+        <ProblemRow key={player.id} player={player} onChooseSong={() => chooseSong(player)} />
       ))}
       {problemPlayers.length === 0 && (
         <RowCard
