@@ -85,6 +85,21 @@ describe('song picker with 20,000 songs', () => {
     assert.equal(await page.getByLabel('Search your music').inputValue(), 'thunder');
   });
 
+  it('keeps rendering when a slow phone receives keystrokes faster than it lists results', async () => {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+    const pageErrors = [];
+    page.on('pageerror', error => pageErrors.push(error.message));
+    const searchField = page.getByLabel('Search your music');
+
+    for (const delay of [40, 120, 200]) {
+      await searchField.fill('');
+      await searchField.pressSequentially('thunder cafe zoe', { delay });
+    }
+
+    assert.deepEqual(pageErrors, []);
+  });
+
   it('shows search results from the top of the list', async () => {
     await dragIndex('A', 'W');
     await waitForRowLabel(/^(The )?W/);

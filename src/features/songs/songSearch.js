@@ -11,6 +11,8 @@ const LINE_START = `\n${WORD_START}`;
 // Punctuation that people type between words, as in "Thunderstruck - AC/DC".
 const SEPARATOR_TOKEN = /^[-–—()[\]"“”'.,:;/|·&+]+$/;
 
+const JOINED_WORDS = /^[a-z]{4,40}$/;
+
 const RANKS = {
   titlePrefix: 0,
   titlePhrase: 1,
@@ -76,13 +78,20 @@ export function buildSearchIndex(songs, { isSorted = false } = {}) {
   });
 }
 
+/** A word that matches nothing may be several words typed as one: `allstar` for All Star. */
+function filterEntries(entries, word) {
+  const matches = entries.filter(entry => entry.fullText.includes(word));
+  if (matches.length > 0 || !JOINED_WORDS.test(word)) {
+    return matches;
+  }
+  const pattern = new RegExp(WORD_START + Array.from(word).join(' ?'));
+  return entries.filter(entry => pattern.test(entry.fullText));
+}
+
 /** Returns the songs that contain every word of `query`, in the order of RANKS, then by title. */
 export function searchSongs(searchIndex, query) {
   const parsedQuery = parseQuery(query);
-  const matches = parsedQuery.words.reduce(
-    (entries, word) => entries.filter(entry => entry.fullText.includes(word)),
-    searchIndex,
-  );
+  const matches = parsedQuery.words.reduce(filterEntries, searchIndex);
   const songsByRank = Object.values(RANKS).map(() => []);
   matches.forEach(entry => songsByRank[calculateRank(entry, parsedQuery)].push(entry.song));
   return [].concat(...songsByRank);

@@ -44,6 +44,11 @@ const MATCHES_BY_KIND = {
     ['blink182', 'blink‐182'],
     ['mr. brightside', 'Mr Brightside'],
   ],
+  'words typed as one': [
+    ['allstar', 'All Star'],
+    ['onerepublic', 'One Republic'],
+    ['all star', 'Allstar'],
+  ],
   'stylized names and conjunctions': [
     ['pink', 'P!nk'],
     ['p!nk', 'P!nk'],

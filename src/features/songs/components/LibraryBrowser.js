@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -18,8 +18,8 @@ const TABS = [
 export function LibraryBrowser({ library, clipRequest }) {
   const [kind, setKind] = useState('songs');
   const [queryText, setQueryText] = useState('');
-  // The field shows each keystroke before the results render.
-  const query = useDeferredValue(queryText.trim());
+  // Not deferred: FlashList keeps the data of a render that React interrupts, and then throws.
+  const query = queryText.trim();
   // The first page of a long library can fill the song list, but not a search or a grouping.
   const isTabReady = library.isComplete || (kind === 'songs' && query === '');
 
