@@ -5,6 +5,7 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { Provider, useSelector } from 'react-redux';
 
 import { DialogProvider } from './components/DialogProvider';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { Toast } from './components/Toast';
 import { SaveFailureBanner } from './features/storage/components/SaveFailureBanner';
 import { RecoveryScreen } from './features/storage/screens/RecoveryScreen';
@@ -24,7 +25,9 @@ function AppContent({ initialRoutes }) {
   }
   return (
     <SaveFailureBanner>
-      <RootNavigator initialRoutes={initialRoutes} />
+      <ErrorBoundary>
+        <RootNavigator initialRoutes={initialRoutes} />
+      </ErrorBoundary>
     </SaveFailureBanner>
   );
 }
