@@ -1,3 +1,5 @@
+const { pressControl } = require('../../test/e2e/support/pressControl');
+
 const PRESSABLE_ROLES = [
   'button',
   'checkbox',
@@ -35,8 +37,7 @@ function findControl(page, name) {
 
 async function performStep(page, step) {
   if ('press' in step) {
-    const control = await findControl(page, step.press);
-    await control.click();
+    await pressControl(await findControl(page, step.press));
   } else if ('fill' in step) {
     const input = await findElement(page, (layer, exact) =>
       layer.getByLabel(step.fill, { exact }).and(page.locator('input, textarea')),

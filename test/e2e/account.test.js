@@ -1,6 +1,7 @@
 const assert = require('node:assert/strict');
 const { after, afterEach, before, test } = require('node:test');
 
+const { pressControl } = require('./support/pressControl');
 const { startApiServer } = require('./support/startApiServer');
 const { startPreview } = require('./support/startPreview');
 
@@ -19,7 +20,7 @@ after(async () => {
   await apiServer?.stopApiServer();
 });
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const pressButton = (page, name) => pressControl(page.getByRole('button', { name, exact: true }));
 const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 const findText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
