@@ -72,6 +72,9 @@ export function createClipPlayback(request, dependencies, onPosition) {
       handleProgress(event.positionSec);
     } else if (event.type === 'ended') {
       finishClip('completed');
+    } else if (event.type === 'error' && positionSec > fromSec) {
+      // Part of the clip has played, so the file is readable and the next Play tries it again.
+      finishClip('playerFailed');
     } else if (event.type === 'error') {
       finishClip('songMissing');
       onUnreadable();

@@ -15,6 +15,7 @@ import { IDLE_PLAYBACK, isTeamMusicSource } from './playbackSlice';
  * @property {{title: string, artist: string}} metadata Shown on the lock screen.
  * @property {(endReason: string) => void} onEnd Receives 'completed', 'stopped', 'cancelled',
  *   'songMissing', 'speechFailed', 'sessionRefused' or 'playerFailed'.
+ * @property {(endReason?: string) => void} [onPhaseEnd] Called after each phase but the last.
  */
 
 function getMode(source, { phase, isPaused }) {
@@ -98,6 +99,7 @@ export function createPlaybackController({ audioPlayer, backgroundAudio, textToS
     const phases = createPlaybackPhases(request, clipPlayback, dependencies);
     const sequence = createPlaybackSequence(phases, dependencies, {
       onChange: emitState,
+      onPhaseEnd: request.onPhaseEnd,
       onEnd: endActiveRequest,
     });
     active = { request, sequence };

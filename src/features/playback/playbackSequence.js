@@ -1,8 +1,12 @@
 /**
  * Plays `phases` one after another. A phase that fails does not prevent the next one; `onEnd`
- * receives the end reason of the last phase.
+ * receives the end reason of the last phase, and `onPhaseEnd` those of the others.
  */
-export function createPlaybackSequence(phases, { backgroundAudio }, { onChange, onEnd }) {
+export function createPlaybackSequence(
+  phases,
+  { backgroundAudio },
+  { onChange, onPhaseEnd, onEnd },
+) {
   let phaseIndex = 0;
   let isPaused = false;
   // Changes at each play, pause and cancel. A promise from an earlier start is then ignored.
@@ -24,6 +28,7 @@ export function createPlaybackSequence(phases, { backgroundAudio }, { onChange, 
     phase.cleanUp?.();
     phaseIndex += 1;
     playCurrentPhase(startId);
+    onPhaseEnd?.(endReason);
   }
 
   /** Starts or resumes. Resolves to null once sound has been requested, or to a failure reason. */

@@ -16,6 +16,7 @@ function buildPreviewRequest(dispatch, { previewId, clip, announcementText, from
     announcementText,
     track: clip ? buildTrack(dispatch, clip, fromSec) : null,
     metadata: { title: clip?.title ?? 'Announcer', artist: 'Preview' },
+    onPhaseEnd: endReason => showFailureNotice(dispatch, endReason),
     onEnd: endReason => showFailureNotice(dispatch, endReason),
   };
 }

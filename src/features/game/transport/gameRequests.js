@@ -62,6 +62,7 @@ export function buildIntroRequest(dispatch, intro) {
     announcementText,
     track: clip && buildTrack(dispatch, clip),
     metadata: { title: jerseyPrefix + formatFullName(player), artist: clip?.title ?? 'No song' },
+    onPhaseEnd: endReason => showFailureNotice(dispatch, endReason),
     onEnd: endReason => dispatch(handleIntroEnd(endReason, intro)),
   };
 }

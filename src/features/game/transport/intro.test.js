@@ -169,6 +169,20 @@ describe('failures', () => {
     expect(game.getToast().title).toBe('The announcer couldn’t speak');
   });
 
+  test('shows a notice when speech fails before a clip', async () => {
+    const game = await startIntro();
+    await game.textToSpeech.failUtterance();
+    expect(game.getToast().title).toBe('The announcer couldn’t speak');
+  });
+
+  test('plays a clip again after the player failed in the middle of it', async () => {
+    const game = await startIntro({ batterName: 'Ben' });
+    await game.audioPlayer.advancePlayback(2);
+    await game.audioPlayer.failPlayback();
+    await game.pressPlay();
+    expect(game.listAudibleSources()).toEqual(['library://ben']);
+  });
+
   test('marks a clip as missing when its preloaded file is unreadable', async () => {
     const game = await startPlaybackGame();
     await game.audioPlayer.failPlayback();
