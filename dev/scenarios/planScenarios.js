@@ -8,9 +8,9 @@ import {
 const SUBSCRIBE_STEPS = [{ press: 'Subscribe to Pro' }];
 
 /** `billing` overrides fields and methods of FakeBilling. */
-function buildPlansScenario({ reason, tier = 'free', billing, steps }) {
+function buildPlansScenario({ reason, billing, steps, ...entitlement }) {
   return {
-    data: buildSampleData({ entitlement: { tier } }),
+    data: buildSampleData({ entitlement: { tier: 'free', ...entitlement } }),
     routes: [{ name: 'Teams' }, { name: 'Plans', params: { reason } }],
     configureServices: services => Object.assign(services.billing, billing),
     steps,
@@ -22,6 +22,11 @@ export const planScenarios = {
   'plans-team-limit': buildPlansScenario({ reason: 'teamLimit' }),
   'plans-player-limit': buildPlansScenario({ reason: 'playerLimit' }),
   'plans-trial-used': buildPlansScenario({ reason: 'trialUsed' }),
+  'plans-lapsed': buildPlansScenario({
+    reason: 'trialUsed',
+    tier: 'allstar',
+    expiresAt: '2026-11-30T12:00:00.000Z',
+  }),
   'plans-read-only-player': buildPlansScenario({ reason: 'readOnlyPlayer' }),
   'plans-announcer': buildPlansScenario({ reason: 'announcer', tier: 'pro' }),
   'plans-top-tier': buildPlansScenario({ tier: 'allstar' }),

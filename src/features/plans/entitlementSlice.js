@@ -2,7 +2,7 @@ import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
 import { Validators } from '../../utils/validators';
 import { accountDeleted, signedIn, signedOut } from '../account/accountSlice';
-import { TIERS } from './tiers';
+import { TIERS, getUnexpiredTier } from './tiers';
 
 const { boolean, date, nullable, oneOf, shape } = Validators;
 
@@ -54,7 +54,11 @@ const entitlementSlice = createSlice({
     serverEntitlementReceived: {
       prepare: addTimestamp,
       reducer(state, { payload: { tier, expiresAt, trialGameUsed, timestamp } }) {
-        Object.assign(state, { tier, expiresAt, checkedAt: timestamp, isSyncPending: false });
+        // The server reports an expired tier as free. The cached one is kept, to say which plan ended.
+        if (tier !== 'free' || getUnexpiredTier(state) !== 'free') {
+          Object.assign(state, { tier, expiresAt });
+        }
+        Object.assign(state, { checkedAt: timestamp, isSyncPending: false });
         state.trialGameUsed ||= trialGameUsed;
       },
     },

@@ -54,14 +54,12 @@ const DEFAULT_HEADLINE = {
   message: 'Every plan works at the field with no signal.',
 };
 
-/** Says why Plans opened. */
-export const getPlansHeadline = restriction =>
-  HEADLINES_BY_RESTRICTION[restriction] ?? DEFAULT_HEADLINE;
-
 const formatDate = date => format(date, 'MMM d, yyyy');
 
 const selectOfflineDeadlineText = state =>
   format(selectConfirmationDeadlineMs(state), "EEE, MMM d 'at' h:mm a");
+
+const hasLapsed = entitlement => entitlement.tier !== getUnexpiredTier(entitlement);
 
 /** One line on the state of the cached tier. */
 export function formatPlanSummary(entitlement) {
@@ -69,10 +67,18 @@ export function formatPlanSummary(entitlement) {
   if (tier === 'free') {
     return trialGameUsed ? 'Your free game has been played' : 'Your free game is ready to play';
   }
-  if (getUnexpiredTier(entitlement) === 'free') {
+  if (hasLapsed(entitlement)) {
     return `${TIER_LABELS[tier]} ended on ${formatDate(expiresAt)}`;
   }
   return expiresAt ? `Runs through ${formatDate(expiresAt)}` : 'No end date';
+}
+
+/** Says why Plans opened. After a lapse, the reason is the lapse and not the free plan's limit. */
+export function getPlansHeadline(restriction, entitlement) {
+  const headline = HEADLINES_BY_RESTRICTION[restriction] ?? DEFAULT_HEADLINE;
+  return hasLapsed(entitlement)
+    ? { ...headline, message: `${formatPlanSummary(entitlement)}. Your teams are still saved.` }
+    : headline;
 }
 
 /** `{title, message}` for a confirmation that is due or overdue, otherwise null. */

@@ -4,13 +4,13 @@ import { useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/FormScreen';
+import { Headline } from '../../../components/Headline';
 import { Notice } from '../../../components/Notice';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SummaryCard } from '../../../components/SummaryCard';
 import { TextField } from '../../../components/TextField';
 import { ManageSubscriptionButton } from '../../plans/components/ManageSubscriptionButton';
 import { selectLocalDataSummary } from '../localDataText';
-import { Headline } from '../../../components/Headline';
-import { SummaryCard } from '../../../components/SummaryCard';
 
 const CONFIRMATION_WORD = 'DELETE';
 

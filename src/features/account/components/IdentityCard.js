@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { AppText } from '../../../components/AppText';
+import { SummaryCard } from '../../../components/SummaryCard';
 import { SPACING, createStylesHook } from '../../../theme/theme';
 import { selectAccount, selectIsSignedIn } from '../accountSlice';
 import { PROVIDERS } from '../signInText';
 import { SignInButtons } from './SignInButtons';
-import { SummaryCard } from '../../../components/SummaryCard';
 
 /** The signed-in user, or the buttons that sign in. */
 export function IdentityCard() {

@@ -5,13 +5,13 @@ import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
+import { SummaryCard } from '../../../components/SummaryCard';
 import { SPACING } from '../../../theme/theme';
 import { PlanNotice } from '../../plans/components/PlanNotice';
 import { PlanStatusCard } from '../../plans/components/PlanStatusCard';
 import { selectIsSignedIn } from '../accountSlice';
 import { IdentityCard } from '../components/IdentityCard';
 import { SignOutButton } from '../components/SignOutButton';
-import { SummaryCard } from '../../../components/SummaryCard';
 import { selectLocalDataSummary } from '../localDataText';
 
 export function AccountScreen({ navigation }) {

@@ -1,10 +1,10 @@
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
+import { HeroScreen } from '../../../components/HeroScreen';
 import { selectTeams } from '../../records/recordSelectors';
 import { attemptErase } from '../accountCommands';
 import { localUseStarted, selectAccount, signedOut } from '../accountSlice';
-import { HeroScreen } from '../../../components/HeroScreen';
 import { SignInButtons } from '../components/SignInButtons';
 import { useErasePrompt } from '../useErasePrompt';
 

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
-import { Tag } from '../../../components/Tag';
 import { SummaryCard } from '../../../components/SummaryCard';
+import { Tag } from '../../../components/Tag';
 import { selectEntitlement } from '../entitlementSlice';
 import { TIER_LABELS, formatPlanSummary } from '../planText';
 import { selectConfirmationStatus } from '../tierRules';

@@ -3,13 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
+import { Headline } from '../../../components/Headline';
+import { HeroScreen } from '../../../components/HeroScreen';
 import { Screen } from '../../../components/Screen';
 import { BackButton, ScreenHeader } from '../../../components/ScreenHeader';
 import { SPACING } from '../../../theme/theme';
-import { Headline } from '../../../components/Headline';
-import { HeroScreen } from '../../../components/HeroScreen';
 import { PlansFooter } from '../components/PlansFooter';
 import { TierCard } from '../components/TierCard';
+import { selectEntitlement } from '../entitlementSlice';
 import { TIER_LABELS, getPlansHeadline } from '../planText';
 import { selectTier } from '../tierRules';
 import { TIERS, findUpgradeTier, includesTier } from '../tiers';
@@ -22,15 +23,19 @@ const SUCCESS_MESSAGES = {
 
 export function PlansScreen({ navigation, route }) {
   const reason = route.params?.reason;
+  const entitlement = useSelector(selectEntitlement);
   const currentTier = useSelector(selectTier);
   const { status: productsStatus, products, loadProducts } = useProducts();
-  const [pressedTier, setPressedTier] = useState('free');
+  // After a lapse, the cached tier is the one to renew.
+  const [pressedTier, setPressedTier] = useState(
+    reason === 'announcer' ? 'free' : entitlement.tier,
+  );
   const [hasSubscribed, setHasSubscribed] = useState(false);
 
   const findProduct = tier => products.find(product => product.tier === tier);
   const isUpgrade = tier => !includesTier(currentTier, tier);
   const selectedTier = isUpgrade(pressedTier) ? pressedTier : findUpgradeTier(currentTier, reason);
-  const { title, message } = getPlansHeadline(reason);
+  const { title, message } = getPlansHeadline(reason, entitlement);
 
   if (hasSubscribed && currentTier !== 'free') {
     return (

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { FakeBilling } from '../../../../dev/FakeBilling';
 import { findHeading } from '../../../../test/accountSteps';
-import { buildDate } from '../../../../test/accountSupport';
+import { buildDate, buildSignedInOptions } from '../../../../test/accountSupport';
+import { buildEntitlement } from '../../../../test/builders';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 import { createBilling } from '../../../services/billing';
 import { selectTier } from '../tierRules';
@@ -29,6 +30,18 @@ test.each([
     expect(screen.getByRole('button', { name: expectedButton })).toBeEnabled();
   },
 );
+
+test('names a lapsed tier, which the server reports as free, and offers to renew it', async () => {
+  await renderApp({
+    ...buildSignedInOptions({
+      data: { entitlement: { tier: 'allstar', expiresAt: buildDate(-1) } },
+      apiResults: { getEntitlement: { data: buildEntitlement({ tier: 'free' }) } },
+    }),
+    routes: [{ name: 'Teams' }, { name: 'Plans', params: { reason: 'trialUsed' } }],
+  });
+  expect(screen.getByText(/^All-Star ended on/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Subscribe to All-Star' })).toBeEnabled();
+});
 
 test('offers the subscription settings instead of Subscribe on the top tier', async () => {
   await renderPlans({ tier: 'allstar' });

@@ -5,6 +5,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { SplitCard } from '../../../components/SplitCard';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/theme';
 import { formatTime } from '../../../utils/formatTime';
 import { selectEditPlayerRestriction, selectHasFeature } from '../../plans/tierRules';
@@ -13,7 +14,6 @@ import { SPORTS } from '../../sports/sports';
 import { selectIntroSummary } from '../introSummary';
 import { formatFullName, formatJersey } from '../playerName';
 import { PlayerAvatar } from './PlayerAvatar';
-import { SplitCard } from '../../../components/SplitCard';
 
 function formatSummary({ text, clip }) {
   return clip ? `${text} · ${formatTime(clip.endSec - clip.startSec)}` : text;

@@ -3,7 +3,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { formatCount } from '../../../utils/formatCount';
-import { selectEditPlayerRestriction, selectHasFeature } from '../../plans/tierRules';
+import { PlanNotice } from '../../plans/components/PlanNotice';
+import {
+  selectConfirmationStatus,
+  selectEditPlayerRestriction,
+  selectHasFeature,
+} from '../../plans/tierRules';
 import { useOpenPlans } from '../../plans/useOpenPlans';
 import { enableTeamAnnouncements } from '../playerCommands';
 
@@ -18,6 +23,7 @@ export function RosterNotice({ teamId, players }) {
   const editRestriction = useSelector(state =>
     selectEditPlayerRestriction(state, players.at(-1).id),
   );
+  const isUnconfirmed = useSelector(selectConfirmationStatus) === 'overdue';
   const canAnnounce = useSelector(state => selectHasFeature(state, 'announcer'));
   const unannouncedCount = players.filter(player => !player.announceEnabled).length;
 
@@ -28,6 +34,9 @@ export function RosterNotice({ teamId, players }) {
     }
   }
 
+  if (editRestriction && isUnconfirmed) {
+    return <PlanNotice />;
+  }
   if (editRestriction) {
     const subject = editRestriction === 'readOnlyTeam' ? 'This team is' : 'Locked players are';
     return (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
+import { DeleteButton } from '../../../components/DeleteButton';
 import { FormScreen } from '../../../components/FormScreen';
 import { SaveButtons } from '../../../components/SaveButtons';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -18,7 +19,6 @@ import {
 } from '../../records/recordSelectors';
 import { AnnouncerSection } from '../components/AnnouncerSection';
 import { ClipField } from '../components/ClipField';
-import { DeleteButton } from '../../../components/DeleteButton';
 import { PlayerDetailsFields } from '../components/PlayerDetailsFields';
 import { ReadOnlyEditor } from '../components/ReadOnlyEditor';
 import { deletePlayer, savePlayer } from '../playerCommands';
