@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../theme/theme';
 import { AppText } from './AppText';
@@ -6,9 +6,10 @@ import { Badge } from './Badge';
 
 /** Fills the remaining space with an empty, locked or error state. `children` are its actions. */
 export function EmptyState({ icon, title, message, children }) {
+  const isShortWindow = useWindowDimensions().height < 700;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Badge icon={icon} size={96} />
+      <Badge icon={icon} size={isShortWindow ? 64 : 96} />
       <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>
@@ -26,7 +27,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.xxl,
+    paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.lg,
   },
   title: { marginTop: SPACING.sm },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { SPACING } from '../theme/theme';
+import { AppText } from './AppText';
 
 /** The title that opens a screen's content. `children` is the text below it. */
 export function Headline({ title, children }) {

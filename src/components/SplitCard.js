@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../theme/theme';
 import { Card } from './Card';
 import { Touchable } from './Touchable';
-import { SPACING } from '../theme/theme';
 
 /**
  * A card with two controls: a row named `label`, and `action` on its right. They are siblings,

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../theme/theme';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { Card } from './Card';
-import { SPACING } from '../theme/theme';
 
 /** A card with an icon and two texts that wrap, above `children`. */
 export function SummaryCard({

@@ -11,6 +11,8 @@ import { calculateFadeDurationSec } from '../../playback/fade';
 import { getLengthSec } from '../clipRange';
 
 const LABEL = 'Clip length';
+// Stepping the start past the end leaves a clip of the minimum length, which is easy to overlook.
+const SHORT_CLIP_SEC = 3;
 const PRESET_OPTIONS = [10, 15, 20, 30].map(lengthSec => ({
   value: lengthSec,
   label: `${lengthSec}`,
@@ -22,6 +24,10 @@ export function LengthField({ trimmer: { range, lengthInput, actions } }) {
   const lengthSec = getLengthSec(range);
   const errorMessage = lengthInput?.errorMessage;
   const fadeText = formatCount(calculateFadeDurationSec(range), 'second');
+  const hint =
+    lengthSec < SHORT_CLIP_SEC
+      ? `Only ${formatCount(lengthSec, 'second')} long. Tap a length for more.`
+      : `Fades out over the last ${fadeText}.`;
 
   function handlePresetChange(presetSec) {
     actions.lengthTyped(`${presetSec}`);
@@ -31,7 +37,7 @@ export function LengthField({ trimmer: { range, lengthInput, actions } }) {
   }
 
   return (
-    <Field label={LABEL} hint={`Fades out over the last ${fadeText}.`} errorMessage={errorMessage}>
+    <Field label={LABEL} hint={hint} errorMessage={errorMessage}>
       <View style={styles.row}>
         <TextBox
           label={LABEL}
