@@ -3,6 +3,7 @@
 import signal
 import socket
 from contextlib import suppress
+from types import FrameType
 
 import uvicorn
 
@@ -14,6 +15,14 @@ from dev.smtp_server import Inbox, run_smtp_server
 from fanfare.settings import load_settings
 
 SHUTDOWN_TIMEOUT_SEC = 3
+
+
+class GracefulServer(uvicorn.Server):
+    """Under `npm run dev`, one Ctrl-C arrives as two signals, and uvicorn aborts on the second."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        if not self.should_exit:
+            super().handle_exit(sig, frame)
 
 
 def open_api_socket(host: str, port: int) -> socket.socket:
@@ -41,7 +50,7 @@ def main() -> None:
         )
         host, port = api_socket.getsockname()
         print(f"Fanfare API listening on http://{host}:{port}", flush=True)
-        uvicorn.Server(config).run(sockets=[api_socket])
+        GracefulServer(config).run(sockets=[api_socket])
 
 
 if __name__ == "__main__":
