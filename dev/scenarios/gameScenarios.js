@@ -28,6 +28,9 @@ export const gameScenarios = {
   'game-setup': buildSetupScenario({ params: { eventId: 'event-1' } }),
   'game-setup-checks': buildSetupScenario({ steps: [{ scrollTo: 'Move to the next player' }] }),
   'game-setup-trial': buildSetupScenario({ entitlement: { tier: 'free' } }),
+  'game-setup-trial-used': buildSetupScenario({
+    entitlement: { tier: 'free', trialGameUsed: true },
+  }),
   'game-setup-no-players': buildSetupScenario({ players: [], lineups: [], games: [] }),
   'game-setup-second-start': buildSetupScenario({
     activeGames: [buildSampleGame()],

@@ -22,6 +22,10 @@ export const teamScenarios = {
   'teams-read-only': { data: lapsedData },
 
   'team-detail-roster': { data: sampleData, routes: buildDetailRoutes('comets') },
+  'team-detail-live-game': {
+    data: buildSampleData({ activeGames: [buildSampleGame()] }),
+    routes: buildDetailRoutes('comets'),
+  },
   'team-detail-empty': { data: { teams: [buildTeam()] }, routes: buildDetailRoutes('team-1') },
   'team-detail-preview': {
     data: buildSampleData({ entitlement: { tier: 'pro' } }),

@@ -17,9 +17,12 @@ export const selectLineupPlayers = createSelector(
       : [...players],
 );
 
-/** The saved lineup that was used last, else the team's first one, else null for roster order. */
+/** The lineup of the last game, unless one has been created since. Null means roster order. */
 export function selectDefaultLineupId(state, teamId) {
-  const games = [selectActiveGame(state, teamId), ...selectTeamFinishedGames(state, teamId)];
-  const lastUsedLineupId = games.find(game => game?.lineupId)?.lineupId;
-  return lastUsedLineupId ?? selectTeamLineups(state, teamId)[0]?.id ?? null;
+  const lastGame = selectActiveGame(state, teamId) ?? selectTeamFinishedGames(state, teamId)[0];
+  const newestLineup = selectTeamLineups(state, teamId).at(-1);
+  if (!lastGame || newestLineup?.createdAt > lastGame.startedAt) {
+    return newestLineup?.id ?? null;
+  }
+  return lastGame.lineupId;
 }

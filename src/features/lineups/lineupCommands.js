@@ -12,7 +12,8 @@ export const saveLineup =
     if (restriction) {
       return { restriction, lineupId: null };
     }
-    const lineup = { id: lineupId ?? createId(), teamId, name, playerIds };
+    const createdAt = selectLineup(getState(), lineupId)?.createdAt ?? new Date().toISOString();
+    const lineup = { id: lineupId ?? createId(), teamId, name, playerIds, createdAt };
     dispatch(lineupSaved({ lineup }));
     return { restriction: null, lineupId: lineup.id };
   };

@@ -31,8 +31,10 @@ export const selectTeamPlayers = createTeamRecordsSelector(
   (first, second) => first.sortOrder - second.sortOrder,
 );
 
-/** In creation order. */
-export const selectTeamLineups = createTeamRecordsSelector('lineups', () => 0);
+/** Oldest first. */
+export const selectTeamLineups = createTeamRecordsSelector('lineups', (first, second) =>
+  compareDates(first.createdAt, second.createdAt),
+);
 
 /** Earliest first. */
 export const selectTeamEvents = createTeamRecordsSelector('events', (first, second) =>

@@ -60,7 +60,13 @@ export const validateRecords = shape({
     }),
   ),
   lineups: objectOf(
-    shape({ id: string, teamId: string, name: string, playerIds: arrayOf(string) }),
+    shape({
+      id: string,
+      teamId: string,
+      name: string,
+      playerIds: arrayOf(string),
+      createdAt: date,
+    }),
   ),
   events: objectOf(
     shape({

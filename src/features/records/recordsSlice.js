@@ -130,6 +130,9 @@ const recordsSlice = createSlice({
     gameEnded(state, { payload: { game } }) {
       state.games[game.id] = game;
     },
+    gameDeleted(state, { payload: { gameId } }) {
+      delete state.games[gameId];
+    },
   },
 });
 
@@ -146,6 +149,7 @@ export const {
   eventSaved,
   eventDeleted,
   gameEnded,
+  gameDeleted,
 } = recordsSlice.actions;
 
 export const isRecordsAction = action => action.type.startsWith(`${recordsSlice.name}/`);

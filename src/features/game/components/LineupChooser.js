@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
@@ -35,17 +34,10 @@ function LineupOption({ teamId, lineup, isSelected, onPress }) {
 }
 
 /** The team's saved lineups and roster order, whose `lineupId` is null. */
-export function LineupChooser({ teamId, lineupId, onChange }) {
-  const navigation = useNavigation();
+export function LineupChooser({ teamId, lineupId, onChange, onNewLineup }) {
   const lineups = useSelector(state => selectTeamLineups(state, teamId));
   const newLineupButton = (
-    <Button
-      label="New lineup"
-      icon="plus"
-      variant="accentOutline"
-      isSmall
-      onPress={() => navigation.navigate('LineupBuilder', { teamId })}
-    />
+    <Button label="New lineup" icon="plus" variant="accentOutline" isSmall onPress={onNewLineup} />
   );
   return (
     <Section title="Lineup" action={newLineupButton}>

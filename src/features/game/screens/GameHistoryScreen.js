@@ -8,26 +8,27 @@ import { Tag } from '../../../components/Tag';
 import { SPACING } from '../../../theme/theme';
 import { selectTeam, selectTeamFinishedGames } from '../../records/recordSelectors';
 import { DateTile } from '../../schedule/components/DateTile';
-import { formatEventTime } from '../../schedule/eventText';
+import { formatEventDate, formatEventTime } from '../../schedule/eventText';
 import { RecordSummary } from '../components/RecordSummary';
 import { formatMatchup, formatResult } from '../gameText';
 import { getOutcome } from '../scoreboard';
 
-function renderGame({ item: game }) {
+function ResultRow({ game, onPress }) {
   return (
     <RowCard
-      accessible
+      aria-label={`${formatResult(game)} ${formatMatchup(game)}, ${formatEventDate(game.startedAt)}`}
       title={formatMatchup(game)}
       subtitle={formatEventTime(game.startedAt)}
       left={<DateTile date={game.startedAt} />}
       right={
         <Tag label={formatResult(game)} tone={getOutcome(game) === 'won' ? 'accent' : 'neutral'} />
       }
+      onPress={onPress}
     />
   );
 }
 
-export function GameHistoryScreen({ route }) {
+export function GameHistoryScreen({ navigation, route }) {
   const { teamId } = route.params;
   const team = useSelector(state => selectTeam(state, teamId));
   const games = useSelector(state => selectTeamFinishedGames(state, teamId));
@@ -36,7 +37,12 @@ export function GameHistoryScreen({ route }) {
       <ScreenHeader label={team.name} title="Past results" />
       <FlatList
         data={games}
-        renderItem={renderGame}
+        renderItem={({ item: game }) => (
+          <ResultRow
+            game={game}
+            onPress={() => navigation.navigate('GameResult', { gameId: game.id })}
+          />
+        )}
         ListHeaderComponent={<RecordSummary teamId={teamId} />}
         contentContainerStyle={styles.list}
       />

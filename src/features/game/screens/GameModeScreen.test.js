@@ -83,6 +83,14 @@ test('resumes from Teams after it was left', async () => {
   expect(screen.getByLabelText(/^At Bat: Mason/)).toBeOnTheScreen();
 });
 
+test('resumes from Team Detail after it was left', async () => {
+  await renderGame({ players });
+  await pressControl('Leave Game Mode');
+  await pressControl(/^Comets/);
+  await pressControl('Resume');
+  expect(screen.getByLabelText(/^At Bat: Aria/)).toBeOnTheScreen();
+});
+
 test('continues when the End Game confirmation is declined', async () => {
   await renderGame({ players });
   await pressControl('End Game');

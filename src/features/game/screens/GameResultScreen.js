@@ -1,13 +1,17 @@
 import { ScrollView, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
+import { ScreenHeader } from '../../../components/ScreenHeader';
 import { RADIUS, SPACING, createStylesHook } from '../../../theme/theme';
 import { selectFinishedGame, selectTeam } from '../../records/recordSelectors';
+import { gameDeleted } from '../../records/recordsSlice';
+import { formatEventDate } from '../../schedule/eventText';
 import { RecordSummary } from '../components/RecordSummary';
 import { formatOpponent } from '../gameText';
 import { getOutcome } from '../scoreboard';
@@ -34,12 +38,34 @@ function ScoreRow({ name, score }) {
 
 export function GameResultScreen({ navigation, route }) {
   const styles = useStyles();
+  const dispatch = useDispatch();
   const game = useSelector(state => selectFinishedGame(state, route.params.gameId));
-  const team = useSelector(state => selectTeam(state, game.teamId));
+  const team = useSelector(state => selectTeam(state, game?.teamId));
+
+  function handleDeleteConfirm() {
+    navigation.goBack();
+    dispatch(gameDeleted({ gameId: game.id }));
+  }
+
+  if (!game) {
+    return null;
+  }
   const { icon, title } = OUTCOME_HEADLINES[getOutcome(game)];
 
   return (
     <Screen>
+      <ScreenHeader
+        label={formatEventDate(game.startedAt)}
+        title="Final score"
+        right={
+          <DeleteButton
+            label="Delete result"
+            name="this result"
+            message="It comes off the team’s record. It can’t be undone."
+            onConfirm={handleDeleteConfirm}
+          />
+        }
+      />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.headline}>
           <Badge icon={icon} size={96} />
@@ -49,7 +75,7 @@ export function GameResultScreen({ navigation, route }) {
         </View>
         <View style={styles.scoreCard}>
           <AppText variant="label" color="onAccent">
-            Final · {game.home ? 'Home' : 'Away'}
+            {game.home ? 'Home game' : 'Away game'}
           </AppText>
           <ScoreRow name={team.name} score={game.usScore} />
           <View style={styles.divider} />

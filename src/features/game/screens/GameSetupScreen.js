@@ -10,7 +10,6 @@ import { useDialog } from '../../../components/DialogProvider';
 import { EmptyState } from '../../../components/EmptyState';
 import { FormScreen } from '../../../components/FormScreen';
 import { FormTextField } from '../../../components/FormTextField';
-import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ToggleRow } from '../../../components/Toggle';
@@ -23,6 +22,7 @@ import { opponentSchema } from '../../schedule/eventSchema';
 import { LineupChooser } from '../components/LineupChooser';
 import { LiveGameCard } from '../components/LiveGameCard';
 import { ReadinessCheck } from '../components/ReadinessCheck';
+import { TrialNotice } from '../components/TrialNotice';
 import { startGame } from '../gameCommands';
 import { selectActiveGame } from '../gameSelectors';
 import { formatScoreLine } from '../gameText';
@@ -59,7 +59,7 @@ export function GameSetupScreen({ navigation, route }) {
   const isTrial = useSelector(selectIsNextGameTrial);
   const defaultLineupId = useSelector(state => selectDefaultLineupId(state, teamId));
 
-  // Undefined until the operator chooses, so that a first lineup made from here gets selected.
+  // Undefined until the operator chooses, so that a lineup created from here gets selected.
   const [chosenLineupId, setChosenLineupId] = useState();
   const lineupId = chosenLineupId === undefined ? defaultLineupId : chosenLineupId;
   const players = useSelector(state => selectLineupPlayers(state, teamId, lineupId));
@@ -70,6 +70,11 @@ export function GameSetupScreen({ navigation, route }) {
   });
   const { field: homeField } = useController({ control, name: 'home' });
   const skipDiscardPrompt = useDiscardPrompt(Boolean(formState.dirtyFields.opponent));
+
+  function handleNewLineup() {
+    setChosenLineupId(undefined);
+    navigation.navigate('LineupBuilder', { teamId });
+  }
 
   function startNewGame({ opponent, home }) {
     const { restriction } = dispatch(startGame({ teamId, lineupId, eventId, opponent, home }));
@@ -131,13 +136,7 @@ export function GameSetupScreen({ navigation, route }) {
       }
     >
       {activeGame && <LiveGameCard game={activeGame} replacesScreen />}
-      {isTrial && (
-        <Notice
-          icon="ticket-confirmation"
-          title="This is your one free game"
-          message="It counts as soon as you start, so save it for game day."
-        />
-      )}
+      <TrialNotice teamId={teamId} />
       <FormTextField
         control={control}
         name="opponent"
@@ -148,7 +147,12 @@ export function GameSetupScreen({ navigation, route }) {
         returnKeyType="done"
       />
       <HomeAwayField value={homeField.value} onChange={homeField.onChange} />
-      <LineupChooser teamId={teamId} lineupId={lineupId} onChange={setChosenLineupId} />
+      <LineupChooser
+        teamId={teamId}
+        lineupId={lineupId}
+        onChange={setChosenLineupId}
+        onNewLineup={handleNewLineup}
+      />
       <ReadinessCheck players={players} />
       <AutoAdvanceCard />
     </FormScreen>

@@ -36,6 +36,34 @@ test('preselects the lineup that was used last', async () => {
   expect(screen.getByRole('radio', { name: 'Playoffs' })).toBeChecked();
 });
 
+test('preselects roster order when it was used last', async () => {
+  await renderSetup({ lineups: [buildLineup()], games: [buildFinishedGame({ lineupId: null })] });
+  expect(screen.getByRole('radio', { name: 'Roster order' })).toBeChecked();
+});
+
+test('selects a lineup that was created after the last game', async () => {
+  await renderSetup({
+    lineups: [buildLineup()],
+    games: [buildFinishedGame({ lineupId: 'lineup-1' })],
+  });
+  await pressControl('New lineup');
+  await pressControl('Save lineup');
+  expect(screen.getByRole('radio', { name: 'Lineup 2' })).toBeChecked();
+});
+
+test('says that the game needs a plan once the trial is used', async () => {
+  await renderSetup({ entitlement: { tier: 'free', trialGameUsed: true } });
+  expect(screen.getByText('This game needs a plan')).toBeOnTheScreen();
+});
+
+test('opens from Start Game with the event of the current day', async () => {
+  const events = [buildEvent({ opponent: 'Storm', startsAt: new Date().toISOString() })];
+  await renderApp({ data: { teams: [buildTeam()], players: buildRoster(['Aria']), events } });
+  await pressControl(/^Comets/);
+  await pressControl('Start Game');
+  expect(screen.getByLabelText('Opponent')).toHaveDisplayValue('Storm');
+});
+
 test('takes the opponent and the side from a schedule event', async () => {
   const event = buildEvent({ opponent: 'Storm', home: false });
   const { store } = await renderSetup({ events: [event], eventId: event.id });

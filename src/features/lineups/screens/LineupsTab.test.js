@@ -39,7 +39,12 @@ test('Duplicate saves a copy and opens it', async () => {
 
   await chooseOption('Duplicate lineup');
 
-  const expectedCopy = { ...LINEUP, id: expect.any(String), name: 'Saturday order copy' };
+  const expectedCopy = {
+    ...LINEUP,
+    id: expect.any(String),
+    createdAt: expect.any(String),
+    name: 'Saturday order copy',
+  };
   expect(selectTeamLineups(store.getState(), 'team-1')).toEqual([LINEUP, expectedCopy]);
   expect(screen.getByLabelText('Lineup name')).toHaveDisplayValue(expectedCopy.name);
 });

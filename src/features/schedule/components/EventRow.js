@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
+import { SplitCard } from '../../../components/SplitCard';
 import { Tag } from '../../../components/Tag';
 import { SPACING } from '../../../theme/theme';
 import { formatMatchup, formatResult } from '../../game/gameText';
 import { getOutcome } from '../../game/scoreboard';
-import { SplitCard } from '../../../components/SplitCard';
 import { formatEventDate, formatEventTime, formatTimeOfDay } from '../eventText';
 import { DateTile } from './DateTile';
 

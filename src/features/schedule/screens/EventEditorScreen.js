@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { DeleteButton } from '../../../components/DeleteButton';
 import { FormScreen } from '../../../components/FormScreen';
 import { FormTextField } from '../../../components/FormTextField';
 import { SaveButtons } from '../../../components/SaveButtons';
@@ -10,7 +11,6 @@ import { useDiscardPrompt } from '../../../components/useDiscardPrompt';
 import { toastShown } from '../../../store/toastSlice';
 import { formatMatchup } from '../../game/gameText';
 import { useOpenPlans } from '../../plans/useOpenPlans';
-import { DeleteButton } from '../../../components/DeleteButton';
 import { selectEvent, selectTeam, selectTeamEvents } from '../../records/recordSelectors';
 import { eventDeleted } from '../../records/recordsSlice';
 import { HomeAwayField } from '../components/HomeAwayField';

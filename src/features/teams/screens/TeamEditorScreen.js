@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { FormScreen } from '../../../components/FormScreen';
 import { FormTextField } from '../../../components/FormTextField';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -10,7 +11,6 @@ import { useDiscardPrompt } from '../../../components/useDiscardPrompt';
 import { selectEditTeamRestriction } from '../../plans/tierRules';
 import { useOpenPlans } from '../../plans/useOpenPlans';
 import { ClipField } from '../../players/components/ClipField';
-import { DeleteButton } from '../../../components/DeleteButton';
 import { ReadOnlyEditor } from '../../players/components/ReadOnlyEditor';
 import { selectClip, selectTeam } from '../../records/recordSelectors';
 import { SPORTS } from '../../sports/sports';
