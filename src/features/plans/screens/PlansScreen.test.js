@@ -43,6 +43,14 @@ test('names a lapsed tier, which the server reports as free, and offers to renew
   expect(screen.getByRole('button', { name: 'Subscribe to All-Star' })).toBeEnabled();
 });
 
+test('names a lapsed tier to an operator with no account', async () => {
+  await renderApp({
+    data: { entitlement: { tier: 'pro', expiresAt: buildDate(-1) } },
+    routes: [{ name: 'Teams' }, { name: 'Plans' }],
+  });
+  expect(screen.getByText(/^Pro ended on/)).toBeOnTheScreen();
+});
+
 test('offers the subscription settings instead of Subscribe on the top tier', async () => {
   await renderPlans({ tier: 'allstar' });
   expect(screen.queryByRole('button', { name: /^Subscribe/ })).toBeNull();
