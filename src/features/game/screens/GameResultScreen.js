@@ -68,7 +68,7 @@ export function GameResultScreen({ navigation, route }) {
       />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.headline}>
-          <Badge icon={icon} size={96} />
+          <Badge icon={icon} size={72} />
           <AppText role="heading" variant="display" isCentered>
             {title}
           </AppText>
@@ -91,7 +91,12 @@ export function GameResultScreen({ navigation, route }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, padding: SPACING.lg },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
   headline: { alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.sm },
   scoreCard: {
     gap: SPACING.xs,
