@@ -170,7 +170,7 @@ describe('a read-only player', () => {
   test('becomes editable after a purchase', async () => {
     await renderFourthPlayer();
     await pressControl('See plans');
-    await purchaseTier('Pro');
+    await purchaseTier('All-Star');
     expect(screen.getByLabelText('First name')).toHaveDisplayValue('Kai');
   });
 
