@@ -11,14 +11,13 @@ import { ScreenFooter } from './ScreenFooter';
 const FOCUSED_FIELD_MARGIN = 48;
 
 /** A scrolling screen whose focused field and `footer` stay above the keyboard. */
-export function FormScreen({ header, footer, scrollRef, contentStyle, children }) {
+export function FormScreen({ header, footer, contentStyle, children }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen>
       {header}
       <KeyboardAwareScrollView
-        ref={scrollRef}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}

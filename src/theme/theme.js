@@ -24,7 +24,6 @@ const THEMES = {
       accentSubtle: '#2A2305',
       danger: '#FF6B60',
       dangerSubtle: '#2E1210',
-      success: '#2ED573',
     },
   },
   light: {
@@ -41,12 +40,11 @@ const THEMES = {
       accentSubtle: '#FFF4C7',
       danger: '#C0261B',
       dangerSubtle: '#FDECEA',
-      success: '#0B7A3B',
     },
   },
 };
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { tag: 6, pill: 10, control: 14, card: 16, sheet: 24, round: 999 };
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 52;

@@ -11,6 +11,5 @@ export function createEventEmitter() {
     emitEvent(event) {
       [...listeners].forEach(listener => listener(event));
     },
-    getListenerCount: () => listeners.size,
   };
 }

@@ -21,6 +21,11 @@ export function formatResult(game) {
   return `${OUTCOME_LABELS[getOutcome(game)]} ${game.usScore}–${game.themScore}`;
 }
 
+/** The props of the Tag that shows a finished game's result. */
+export function buildResultTag(game) {
+  return { label: formatResult(game), tone: getOutcome(game) === 'won' ? 'accent' : 'neutral' };
+}
+
 /** `Bottom 3rd` or `Quarter 2`. */
 export function formatPeriod({ period, half }, sport) {
   return half === 'none'

@@ -1,6 +1,6 @@
 import { hasAccountChanged, selectAccount } from '../account/accountSlice';
 import { billingSubscriptionReceived, tierCleared } from './entitlementSlice';
-import { selectConfirmationStatus, selectTier } from './tierRules';
+import { selectIsConfirmationOverdue, selectTier } from './tierRules';
 import { getUnexpiredTier, includesTier } from './tiers';
 
 const isSubscriptionActive = subscription => getUnexpiredTier(subscription) !== 'free';
@@ -43,10 +43,7 @@ export const checkBillingSubscription =
     }
     if (isSubscriptionActive(subscription)) {
       dispatch(cacheSubscription(subscription));
-    } else if (
-      selectAccount(getState()).user === null &&
-      selectConfirmationStatus(getState()) === 'overdue'
-    ) {
+    } else if (selectAccount(getState()).user === null && selectIsConfirmationOverdue(getState())) {
       // Only an account can hold a tier that billing does not know about.
       dispatch(tierCleared());
     }

@@ -29,6 +29,8 @@ export function selectConfirmationStatus(state) {
   return Date.now() > deadlineMs ? 'overdue' : 'due';
 }
 
+export const selectIsConfirmationOverdue = state => selectConfirmationStatus(state) === 'overdue';
+
 /** Whether the cached paid tier needs a confirmation, or may have been renewed. */
 export function selectNeedsBillingCheck(state) {
   const { expiresAt } = state.entitlement;
@@ -38,7 +40,7 @@ export function selectNeedsBillingCheck(state) {
 
 /** The cached tier, or free once it has expired or gone unconfirmed for too long. */
 export const selectTier = state =>
-  selectConfirmationStatus(state) === 'overdue' ? 'free' : getUnexpiredTier(state.entitlement);
+  selectIsConfirmationOverdue(state) ? 'free' : getUnexpiredTier(state.entitlement);
 
 const selectIsFreeTier = state => selectTier(state) === 'free';
 

@@ -3,7 +3,7 @@ import { useStore } from 'react-redux';
 
 import { useDialog } from '../../components/DialogProvider';
 import { selectConfirmationPrompt } from './planText';
-import { selectConfirmationStatus } from './tierRules';
+import { selectIsConfirmationOverdue } from './tierRules';
 import { useConfirmPlanAction } from './useConfirmPlanAction';
 
 /**
@@ -18,7 +18,7 @@ export function useOpenPlans() {
 
   return function openPlans(restriction) {
     const state = store.getState();
-    if (selectConfirmationStatus(state) === 'overdue') {
+    if (selectIsConfirmationOverdue(state)) {
       const prompt = selectConfirmationPrompt(state);
       showDialog({ ...prompt, actions: [confirmPlanAction], cancelLabel: 'Not now' });
     } else {

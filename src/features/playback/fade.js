@@ -1,3 +1,5 @@
+import { clampNumber } from '../../utils/clampNumber';
+
 const FADE_DURATION_SEC = 1.5;
 
 /** A clip fades over its last 1.5 s, or over its second half if it is shorter than 3 s. */
@@ -7,5 +9,5 @@ export function calculateFadeDurationSec({ startSec, endSec }) {
 
 /** Returns the volume, from 1 down to 0, of a linear fade that has `remainingSec` left. */
 export function calculateFadeVolume(remainingSec, fadeDurationSec) {
-  return Math.max(0, Math.min(1, remainingSec / fadeDurationSec));
+  return clampNumber(remainingSec / fadeDurationSec, 0, 1);
 }

@@ -9,7 +9,7 @@ const SUMMARIES = {
 };
 
 /**
- * What Play will do for `player`: `{kind, icon, text, isProblem, clip}`, with `clip` set only when it
+ * What Play will do for `player`: `{icon, text, isProblem, clip}`, with `clip` set only when it
  * can play. `canAnnounce` says whether the plan has the announcer. Compare results with shallowEqual.
  */
 export function selectIntroSummary(state, player, canAnnounce) {
@@ -18,6 +18,6 @@ export function selectIntroSummary(state, player, canAnnounce) {
     canAnnounce && player.announceEnabled ? 'announcementOnly' : 'nothingToPlay';
   const kind = clip ? selectClipStatus(state, clip.id) : kindWithoutClip;
   return kind === 'available'
-    ? { kind, icon: 'music', text: clip.title, isProblem: false, clip }
-    : { kind, ...SUMMARIES[kind] };
+    ? { icon: 'music', text: clip.title, isProblem: false, clip }
+    : SUMMARIES[kind];
 }

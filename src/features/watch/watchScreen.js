@@ -11,7 +11,7 @@ import {
   selectIsIntroPlaying,
   selectPlayback,
 } from '../playback/playbackSlice';
-import { formatFullName } from '../players/playerName';
+import { formatFullName, formatJersey } from '../players/playerName';
 import { selectClip } from '../records/recordSelectors';
 import { SPORTS } from '../sports/sports';
 
@@ -35,7 +35,6 @@ function selectNotice(state) {
   return selectCurrentBatter(state) ? null : NOTICES.noBatter;
 }
 
-const formatJersey = ({ jersey }) => (jersey === null ? null : `#${jersey}`);
 const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
 
 function selectTeamMusicBanner(state) {

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { Notice } from '../../../components/Notice';
 import { PlanNotice } from '../../plans/components/PlanNotice';
 import {
-  selectConfirmationStatus,
+  selectIsConfirmationOverdue,
   selectIsNextGameTrial,
   selectStartGameRestriction,
 } from '../../plans/tierRules';
@@ -12,10 +12,10 @@ import {
 export function TrialNotice({ teamId }) {
   const isTrial = useSelector(selectIsNextGameTrial);
   const restriction = useSelector(state => selectStartGameRestriction(state, teamId));
-  const isUnconfirmed = useSelector(selectConfirmationStatus) === 'overdue';
+  const isConfirmationOverdue = useSelector(selectIsConfirmationOverdue);
 
   if (restriction) {
-    return isUnconfirmed ? (
+    return isConfirmationOverdue ? (
       <PlanNotice />
     ) : (
       <Notice icon="lock" title="This game needs a plan" message="Start shows you the plans." />

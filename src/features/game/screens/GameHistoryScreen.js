@@ -10,8 +10,7 @@ import { selectTeam, selectTeamFinishedGames } from '../../records/recordSelecto
 import { DateTile } from '../../schedule/components/DateTile';
 import { formatEventDate, formatEventTime } from '../../schedule/eventText';
 import { RecordSummary } from '../components/RecordSummary';
-import { formatMatchup, formatResult } from '../gameText';
-import { getOutcome } from '../scoreboard';
+import { buildResultTag, formatMatchup, formatResult } from '../gameText';
 
 function ResultRow({ game, onPress }) {
   return (
@@ -20,9 +19,7 @@ function ResultRow({ game, onPress }) {
       title={formatMatchup(game)}
       subtitle={formatEventTime(game.startedAt)}
       left={<DateTile date={game.startedAt} />}
-      right={
-        <Tag label={formatResult(game)} tone={getOutcome(game) === 'won' ? 'accent' : 'neutral'} />
-      }
+      right={<Tag {...buildResultTag(game)} />}
       onPress={onPress}
     />
   );

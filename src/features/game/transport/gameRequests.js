@@ -2,7 +2,7 @@ import { selectGameHasFeature } from '../../plans/tierRules';
 import { buildAnnouncementText } from '../../playback/announcement';
 import { buildTrack } from '../../playback/buildTrack';
 import { showFailureNotice } from '../../playback/failureNotices';
-import { formatFullName } from '../../players/playerName';
+import { formatFullName, formatJersey } from '../../players/playerName';
 import { selectClip } from '../../records/recordSelectors';
 import { selectClipStatus } from '../../songs/songsSlice';
 import { batterAdvanced } from '../activeGamesSlice';
@@ -55,13 +55,13 @@ function handleIntroEnd(endReason, { announcementText }) {
 
 export function buildIntroRequest(dispatch, intro) {
   const { player, announcementText, clip } = intro;
-  const jerseyPrefix = Number.isInteger(player.jersey) ? `#${player.jersey} ` : '';
+  const title = [formatJersey(player), formatFullName(player)].filter(Boolean).join(' ');
   return {
     source: 'intro',
     playerId: player.id,
     announcementText,
     track: clip && buildTrack(dispatch, clip),
-    metadata: { title: jerseyPrefix + formatFullName(player), artist: clip?.title ?? 'No song' },
+    metadata: { title, artist: clip?.title ?? 'No song' },
     onPhaseEnd: endReason => showFailureNotice(dispatch, endReason),
     onEnd: endReason => dispatch(handleIntroEnd(endReason, intro)),
   };

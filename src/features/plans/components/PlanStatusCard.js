@@ -5,7 +5,7 @@ import { SummaryCard } from '../../../components/SummaryCard';
 import { Tag } from '../../../components/Tag';
 import { selectEntitlement } from '../entitlementSlice';
 import { TIER_LABELS, formatPlanSummary } from '../planText';
-import { selectConfirmationStatus } from '../tierRules';
+import { selectIsConfirmationOverdue } from '../tierRules';
 import { getUnexpiredTier } from '../tiers';
 import { useOpenPlans } from '../useOpenPlans';
 import { BenefitList } from './BenefitList';
@@ -14,7 +14,7 @@ const TIER_ICONS = { free: 'ticket-outline', pro: 'trophy', allstar: 'star' };
 
 export function PlanStatusCard() {
   const entitlement = useSelector(selectEntitlement);
-  const isOverdue = useSelector(selectConfirmationStatus) === 'overdue';
+  const isConfirmationOverdue = useSelector(selectIsConfirmationOverdue);
   const openPlans = useOpenPlans();
   const tier = getUnexpiredTier(entitlement);
   return (
@@ -23,10 +23,10 @@ export function PlanStatusCard() {
       title={TIER_LABELS[tier]}
       titleVariant="heading"
       subtitle={formatPlanSummary(entitlement)}
-      right={isOverdue && <Tag label="Paused" tone="danger" />}
+      right={isConfirmationOverdue && <Tag label="Paused" tone="danger" />}
     >
       <BenefitList tier={tier} />
-      {!isOverdue && (
+      {!isConfirmationOverdue && (
         <Button label="See plans" variant="secondary" isSmall onPress={() => openPlans()} />
       )}
     </SummaryCard>

@@ -5,9 +5,9 @@ import { Notice } from '../../../components/Notice';
 import { formatCount } from '../../../utils/formatCount';
 import { PlanNotice } from '../../plans/components/PlanNotice';
 import {
-  selectConfirmationStatus,
   selectEditPlayerRestriction,
   selectHasFeature,
+  selectIsConfirmationOverdue,
 } from '../../plans/tierRules';
 import { useOpenPlans } from '../../plans/useOpenPlans';
 import { enableTeamAnnouncements } from '../playerCommands';
@@ -23,7 +23,7 @@ export function RosterNotice({ teamId, players }) {
   const editRestriction = useSelector(state =>
     selectEditPlayerRestriction(state, players.at(-1).id),
   );
-  const isUnconfirmed = useSelector(selectConfirmationStatus) === 'overdue';
+  const isConfirmationOverdue = useSelector(selectIsConfirmationOverdue);
   const canAnnounce = useSelector(state => selectHasFeature(state, 'announcer'));
   const unannouncedCount = players.filter(player => !player.announceEnabled).length;
 
@@ -34,7 +34,7 @@ export function RosterNotice({ teamId, players }) {
     }
   }
 
-  if (editRestriction && isUnconfirmed) {
+  if (editRestriction && isConfirmationOverdue) {
     return <PlanNotice />;
   }
   if (editRestriction) {

@@ -5,8 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { SplitCard } from '../../../components/SplitCard';
 import { Tag } from '../../../components/Tag';
 import { SPACING } from '../../../theme/theme';
-import { formatMatchup, formatResult } from '../../game/gameText';
-import { getOutcome } from '../../game/scoreboard';
+import { buildResultTag, formatMatchup } from '../../game/gameText';
 import { formatEventDate, formatEventTime, formatTimeOfDay } from '../eventText';
 import { DateTile } from './DateTile';
 
@@ -15,7 +14,7 @@ function buildTag({ event, game, isLive }) {
     return { label: 'Live', tone: 'danger' };
   }
   if (game) {
-    return { label: formatResult(game), tone: getOutcome(game) === 'won' ? 'accent' : 'neutral' };
+    return buildResultTag(game);
   }
   return event.home ? { label: 'Home', tone: 'accent' } : { label: 'Away', tone: 'neutral' };
 }

@@ -7,7 +7,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { SPACING } from '../../../theme/theme';
 import { ResultsLink } from '../../game/components/ResultsLink';
 import { selectConfirmationPrompt } from '../../plans/planText';
-import { selectConfirmationStatus, selectFeatureRestriction } from '../../plans/tierRules';
+import { selectFeatureRestriction, selectIsConfirmationOverdue } from '../../plans/tierRules';
 import { useConfirmPlanAction } from '../../plans/useConfirmPlanAction';
 import { useOpenPlans } from '../../plans/useOpenPlans';
 import { EventList } from '../components/EventList';
@@ -17,9 +17,9 @@ function LockedSchedule({ restriction, hasEvents }) {
   const openPlans = useOpenPlans();
   const confirmPlanAction = useConfirmPlanAction();
   const confirmationPrompt = useSelector(selectConfirmationPrompt, shallowEqual);
-  const isPlanUnconfirmed = useSelector(selectConfirmationStatus) === 'overdue';
+  const isConfirmationOverdue = useSelector(selectIsConfirmationOverdue);
 
-  if (isPlanUnconfirmed) {
+  if (isConfirmationOverdue) {
     return (
       <EmptyState icon="lock" {...confirmationPrompt}>
         <Button variant="accentOutline" {...confirmPlanAction} />

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { buildSliderProps } from '../../../components/sliderProps';
 import { useServices } from '../../../store/ServicesContext';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, createStylesHook } from '../../../theme/theme';
 import { SECTION_LETTERS } from '../songSorting';
@@ -9,7 +10,6 @@ import { SECTION_LETTERS } from '../songSorting';
 const LETTER_HEIGHT = 18;
 const FULL_HEIGHT = LETTER_HEIGHT * SECTION_LETTERS.length;
 const INDICATOR_SIZE = 64;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The A–Z control. `letters` are the sections that exist; any other letter selects the next one. */
 export function AlphabetIndex({ letters, onSelect, style }) {
@@ -48,24 +48,23 @@ export function AlphabetIndex({ letters, onSelect, style }) {
     }
   }
 
-  function handleAccessibilityAction({ nativeEvent: { actionName } }) {
-    const letter = letters[letters.indexOf(selectedLetter) + (actionName === 'increment' ? 1 : -1)];
+  function handleStep(step) {
+    const letter = letters[letters.indexOf(selectedLetter) + step];
     if (letter) {
       selectLetter(letter);
     }
   }
 
+  const sliderProps = buildSliderProps({
+    label: 'Jump to letter',
+    valueText: selectedLetter,
+    onStep: handleStep,
+  });
   const selectedCenterY = (SECTION_LETTERS.indexOf(selectedLetter) + 0.5) * letterHeight;
   return (
     <View style={[styles.column, style]}>
       <View
-        accessible
-        // role="slider" does not set the adjustable trait on iOS.
-        accessibilityRole="adjustable"
-        aria-label="Jump to letter"
-        aria-valuetext={selectedLetter}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
+        {...sliderProps}
         onLayout={event => setHeight(event.nativeEvent.layout.height)}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}

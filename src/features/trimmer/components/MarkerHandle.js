@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { buildSliderProps } from '../../../components/sliderProps';
 import { RADIUS, createStylesHook } from '../../../theme/theme';
 import { formatTime } from '../../../utils/formatTime';
 import { getMarkerSec } from '../clipRange';
 import { useMarkerGesture } from '../useTrimGestures';
 import { calculatePercent } from '../viewport';
-import { buildSliderProps } from './sliderProps';
 
 export const HANDLE_WIDTH = 22;
 const TOUCH_PADDING = 16;

@@ -4,11 +4,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '../../../components/AppText';
+import { buildSliderProps } from '../../../components/sliderProps';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, createStylesHook } from '../../../theme/theme';
 import { formatTime } from '../../../utils/formatTime';
 import { useSongBarGesture } from '../useTrimGestures';
 import { calculateInsets } from '../viewport';
-import { buildSliderProps } from './sliderProps';
 
 const SCREEN_READER_STEP_SEC = 5;
 // Keeps the thumb of a short clip in a long song visible.
