@@ -172,7 +172,7 @@ const LONG_FIELDS_BY_COLLECTION = {
 };
 
 /** Returns `data` with the first record of each collection named at its maximum length. */
-export function withLongNames(data) {
+export function applyLongNames(data) {
   const longData = { ...data };
   Object.entries(LONG_FIELDS_BY_COLLECTION).forEach(([collectionName, fields]) => {
     longData[collectionName] = data[collectionName]?.map((record, index) =>

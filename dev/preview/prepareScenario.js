@@ -1,6 +1,6 @@
 import { FakeKeychain } from '../../test/fakes/FakeKeychain';
 import { FakeStorage } from '../../test/fakes/FakeStorage';
-import { withLongNames } from '../sampleData';
+import { applyLongNames } from '../sampleData';
 import { scenarios } from '../scenarios';
 import { seedStorage } from '../seedStorage';
 import { createPreviewServices } from './createPreviewServices';
@@ -17,7 +17,7 @@ export async function prepareScenario({ scenarioName, hasLongNames }) {
     storage: new FakeStorage(),
   };
   if (data) {
-    await seedStorage(services.storage, hasLongNames ? withLongNames(data) : data);
+    await seedStorage(services.storage, hasLongNames ? applyLongNames(data) : data);
   }
   await configureServices?.(services);
   return { services, routes, steps };

@@ -52,9 +52,10 @@ function replaceLibrary(services, options) {
   services.musicLibrary = library;
 }
 
-const withLibrary = options => services => replaceLibrary(services, options);
-const withLargeLibrary = services => replaceLibrary(services, { songs: generateSongRows(20_000) });
-const withListing = listItems => services => Object.assign(services.musicLibrary, { listItems });
+const createLibrarySetup = options => services => replaceLibrary(services, options);
+const setUpLargeLibrary = services => replaceLibrary(services, { songs: generateSongRows(20_000) });
+const createListingSetup = listItems => services =>
+  Object.assign(services.musicLibrary, { listItems });
 
 function buildScenario(configureServices, ...steps) {
   return {
@@ -70,7 +71,7 @@ function buildScenario(configureServices, ...steps) {
 }
 
 const buildMixedScenario = (...steps) =>
-  buildScenario(withLibrary({ songs: MIXED_SONGS }), ...steps);
+  buildScenario(createLibrarySetup({ songs: MIXED_SONGS }), ...steps);
 const buildDefaultScenario = (...steps) => buildScenario(undefined, ...steps);
 
 export const songScenarios = {
@@ -104,16 +105,18 @@ export const songScenarios = {
     { press: 'Albums' },
     { fill: SEARCH_FIELD, text: 'thunder' },
   ),
-  'song-picker-unusual-tags': buildScenario(withLibrary({ songs: UNUSUAL_SONGS })),
-  'song-picker-large-library': buildScenario(withLargeLibrary, { waitForText: 'Playlists' }),
-  'song-picker-large-library-albums': buildScenario(withLargeLibrary, { press: 'Albums' }),
-  'song-picker-permission-not-asked': buildScenario(withLibrary({ permission: 'notAsked' })),
-  'song-picker-permission-denied': buildScenario(withLibrary({ permission: 'denied' })),
-  'song-picker-permission-restricted': buildScenario(withLibrary({ permission: 'restricted' })),
-  'song-picker-empty-library': buildScenario(withLibrary({ songs: [] })),
-  'song-picker-nothing-playable': buildScenario(withLibrary({ songs: UNPLAYABLE_SONGS })),
-  'song-picker-loading': buildScenario(withListing(() => new Promise(() => {}))),
+  'song-picker-unusual-tags': buildScenario(createLibrarySetup({ songs: UNUSUAL_SONGS })),
+  'song-picker-large-library': buildScenario(setUpLargeLibrary, { waitForText: 'Playlists' }),
+  'song-picker-large-library-albums': buildScenario(setUpLargeLibrary, { press: 'Albums' }),
+  'song-picker-permission-not-asked': buildScenario(createLibrarySetup({ permission: 'notAsked' })),
+  'song-picker-permission-denied': buildScenario(createLibrarySetup({ permission: 'denied' })),
+  'song-picker-permission-restricted': buildScenario(
+    createLibrarySetup({ permission: 'restricted' }),
+  ),
+  'song-picker-empty-library': buildScenario(createLibrarySetup({ songs: [] })),
+  'song-picker-nothing-playable': buildScenario(createLibrarySetup({ songs: UNPLAYABLE_SONGS })),
+  'song-picker-loading': buildScenario(createListingSetup(() => new Promise(() => {}))),
   'song-picker-load-error': buildScenario(
-    withListing(() => Promise.reject(new Error('listItems failed'))),
+    createListingSetup(() => Promise.reject(new Error('listItems failed'))),
   ),
 };

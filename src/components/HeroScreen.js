@@ -1,9 +1,9 @@
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BrandHero } from '../features/account/components/BrandHero';
 import { SPACING, TYPOGRAPHY, createStylesHook } from '../theme/theme';
 import { AppText } from './AppText';
+import { BrandHero } from './BrandHero';
 
 /** Sizes the title by the screen's width, so that each of its lines fits on every phone. */
 function buildTitleStyle(screenWidth) {

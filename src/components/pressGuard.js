@@ -9,13 +9,13 @@ let lastPress = {};
  * control under the finger, as Start does with Play. A screen reader's press has no position.
  */
 export function acceptPress(controlId, { pageX, pageY } = {}) {
-  const isMisdirected =
+  const isSecondTapOnOtherControl =
     pageY > 0 &&
     controlId !== lastPress.controlId &&
     isWithinDoubleTapWindow(lastPress.timeMs) &&
     Math.hypot(pageX - lastPress.pageX, pageY - lastPress.pageY) < DOUBLE_TAP_RADIUS;
-  if (!isMisdirected) {
+  if (!isSecondTapOnOtherControl) {
     lastPress = { controlId, pageX, pageY, timeMs: Date.now() };
   }
-  return !isMisdirected;
+  return !isSecondTapOnOtherControl;
 }

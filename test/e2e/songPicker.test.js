@@ -52,7 +52,7 @@ describe('song picker with 20,000 songs', () => {
     await page.getByRole('tab', { name: 'Songs' }).waitFor();
   }
 
-  it('follows a drag that drifts off the A–Z index', async () => {
+  it('follows a drag that leaves the A–Z index', async () => {
     await dragIndex('C', 'R');
 
     assert.ok(await waitForRowLabel(/^(The )?R/));
@@ -67,7 +67,7 @@ describe('song picker with 20,000 songs', () => {
     assert.ok(mountedRowCount < 50, `mountedRowCount is ${mountedRowCount}`);
   });
 
-  it('keeps the scroll position during a trip to the trimmer', async () => {
+  it('keeps the scroll position after returning from the trimmer', async () => {
     await dragIndex('A', 'M');
     const expectedLabel = await waitForRowLabel(/^(The )?M/);
 
@@ -76,7 +76,7 @@ describe('song picker with 20,000 songs', () => {
     assert.equal(await waitForRowLabel(/\d:\d\d$/), expectedLabel);
   });
 
-  it('keeps the query during a trip to the trimmer', async () => {
+  it('keeps the query after returning from the trimmer', async () => {
     await page.getByLabel('Search your music').fill('thunder');
     await waitForRowLabel(/^Thunder/);
 

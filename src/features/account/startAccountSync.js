@@ -7,7 +7,7 @@ import { discardSessionToken } from './sessionCommands';
 const selectCanSendChanges = state =>
   selectIsSignedIn(state) && selectEntitlement(state).isSyncPending;
 
-// During this phone's own deletion request, the accountDeleted message would overtake the response.
+// During this phone's own deletion request, the accountDeleted message would precede the response.
 const selectCanReceiveUpdates = state =>
   selectIsSignedIn(state) && !selectAccount(state).isDeletionPending;
 

@@ -1,6 +1,6 @@
 import { estimateNameWidthEm } from './nameWidth';
 
-// Each expected width is the sum of the advance widths in Outfit-ExtraBold.ttf.
+// Each actualWidthEm is the sum of the advance widths in Outfit-ExtraBold.ttf.
 test.each([
   ['Mohammed', 5.549],
   ['Delgado', 3.967],

@@ -5,7 +5,7 @@ import { useDialog } from '../../components/DialogProvider';
 import { useOpenPlans } from '../plans/useOpenPlans';
 import { endGame, resumeGame } from './gameCommands';
 
-/** Returns `resume(teamId, {replacesScreen})`, which opens Game Mode or explains why it cannot. */
+/** Returns `resumeGame(teamId, {replacesScreen})`, which opens Game Mode or says why it cannot. */
 export function useResumeGame() {
   const dispatch = useDispatch();
   const navigation = useNavigation();

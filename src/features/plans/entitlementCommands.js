@@ -41,7 +41,7 @@ export const syncEntitlement =
     if (error) {
       return;
     }
-    // The response must not undo a purchase or a pushed update that overtook it.
+    // The response must not undo a purchase or a pushed update that arrived before it.
     if (!shallowEqual(selectSyncRequest(getState()), syncRequest)) {
       await dispatch(syncEntitlement());
       return;

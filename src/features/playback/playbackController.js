@@ -34,17 +34,17 @@ export function createPlaybackController({ audioPlayer, backgroundAudio, textToS
   const dependencies = { audioPlayer, backgroundAudio, textToSpeech, latencyEstimator };
   const stateEmitter = createEventEmitter();
   const positionEmitter = createEventEmitter();
-  let active = null; // { request, sequence }
+  let activePlayback = null; // { request, sequence }
   let upcomingRequest = null;
   let clipPlayback = null;
   let isReleased = true;
 
   function getState() {
-    if (!active) {
+    if (!activePlayback) {
       return IDLE_PLAYBACK;
     }
-    const { source, track, playerId = null, previewId = null } = active.request;
-    const status = active.sequence.getStatus();
+    const { source, track, playerId = null, previewId = null } = activePlayback.request;
+    const status = activePlayback.sequence.getStatus();
     const mode = getMode(source, status);
     const clipId = track?.clip.id ?? null;
     return { mode, source, phase: status.phase, playerId, clipId, previewId };
@@ -66,7 +66,7 @@ export function createPlaybackController({ audioPlayer, backgroundAudio, textToS
     }
   }
 
-  const isBusy = () => active !== null || Boolean(clipPlayback?.isFadingOut());
+  const isBusy = () => activePlayback !== null || Boolean(clipPlayback?.isFadingOut());
 
   function preloadUpcomingRequest() {
     if (upcomingRequest && !isBusy()) {
@@ -75,9 +75,9 @@ export function createPlaybackController({ audioPlayer, backgroundAudio, textToS
   }
 
   function endActiveRequest(endReason) {
-    if (active) {
-      const { request, sequence } = active;
-      active = null;
+    if (activePlayback) {
+      const { request, sequence } = activePlayback;
+      activePlayback = null;
       sequence.cancel();
       emitState();
       request.onEnd(endReason);
@@ -94,7 +94,7 @@ export function createPlaybackController({ audioPlayer, backgroundAudio, textToS
 
   /** Replaces whatever is playing. Resolves to null once started, or to a failure reason. */
   async function start(request) {
-    active?.sequence.cancel();
+    activePlayback?.sequence.cancel();
     loadRequest(request);
     const phases = createPlaybackPhases(request, clipPlayback, dependencies);
     const sequence = createPlaybackSequence(phases, dependencies, {
@@ -102,14 +102,14 @@ export function createPlaybackController({ audioPlayer, backgroundAudio, textToS
       onPhaseEnd: request.onPhaseEnd,
       onEnd: endActiveRequest,
     });
-    active = { request, sequence };
+    activePlayback = { request, sequence };
     return sequence.play({ onSessionRefused: () => cutAudio('sessionRefused') });
   }
 
   function pause() {
     // No screen can resume a preview, so pausing ends it.
-    if (active && active.request.source !== 'preview') {
-      active.sequence.pause();
+    if (activePlayback && activePlayback.request.source !== 'preview') {
+      activePlayback.sequence.pause();
     } else {
       cutAudio('cancelled');
     }
@@ -118,7 +118,7 @@ export function createPlaybackController({ audioPlayer, backgroundAudio, textToS
   /** Pauses or resumes. Resolves like `start`; a refused resume stays paused. */
   async function togglePause() {
     if (getState().mode === 'paused') {
-      return active.sequence.play({ onSessionRefused: pause });
+      return activePlayback.sequence.play({ onSessionRefused: pause });
     }
     pause();
     return null;
@@ -126,7 +126,7 @@ export function createPlaybackController({ audioPlayer, backgroundAudio, textToS
 
   /** Cuts speech and fades music out. A second call during the fade cuts the music too. */
   function stop() {
-    if (active && clipPlayback?.isAudible()) {
+    if (activePlayback && clipPlayback?.isAudible()) {
       clipPlayback.fadeOut().then(preloadUpcomingRequest);
       endActiveRequest('stopped');
     } else {
@@ -142,7 +142,7 @@ export function createPlaybackController({ audioPlayer, backgroundAudio, textToS
 
   /** Removes the lock-screen controls and returns audio to other apps, unless still needed. */
   async function releaseAudio() {
-    if (active || upcomingRequest || isReleased) {
+    if (activePlayback || upcomingRequest || isReleased) {
       return;
     }
     isReleased = true;
@@ -162,7 +162,7 @@ export function createPlaybackController({ audioPlayer, backgroundAudio, textToS
     setUpcomingRequest,
     releaseAudio,
     getState,
-    isActiveRequest: request => active?.request === request,
+    isActiveRequest: request => activePlayback?.request === request,
     addStateListener: stateEmitter.addListener,
     addPositionListener: positionEmitter.addListener,
   };

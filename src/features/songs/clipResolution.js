@@ -1,6 +1,6 @@
 import { selectClip } from '../records/recordSelectors';
 import { clipRelinked } from '../records/recordsSlice';
-import { refreshMusicPermission } from './libraryThunks';
+import { refreshMusicPermission } from './libraryCommands';
 import { findRelinkTarget, hasSameTitleAndDuration } from './songMatching';
 import { clipChecked, selectLibraryVersion } from './songsSlice';
 import { interpretSongRow } from './songTags';

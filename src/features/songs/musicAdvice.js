@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-export const HOW_TO_ADD_SONGS = Platform.select({
+export const ADD_SONGS_ADVICE = Platform.select({
   ios: 'Buy a song in the iTunes Store and download it, or sync your own music from a computer.',
   default: 'Buy a song as an MP3 and download it, or copy your own music from a computer.',
 });
@@ -15,7 +15,7 @@ const CLOUD_ADVICE = {
 const PROTECTED_ADVICE = {
   icon: 'lock-outline',
   title: 'This song is protected',
-  message: `Downloads from a music subscription can’t play in other apps, so you need a copy that you own.\n\n${HOW_TO_ADD_SONGS}`,
+  message: `Downloads from a music subscription can’t play in other apps, so you need a copy that you own.\n\n${ADD_SONGS_ADVICE}`,
 };
 
 /** Returns the `{icon, title, message}` that explain why `song` is not playable. */

@@ -1,5 +1,5 @@
 import { resolveClipUrl } from './clipResolution';
-import { invalidateLibrary, refreshMusicPermission } from './libraryThunks';
+import { invalidateLibrary, refreshMusicPermission } from './libraryCommands';
 import { clipChanged, selectLibraryVersion } from './songsSlice';
 
 const selectClipsById = state => state.records.clips;

@@ -13,7 +13,7 @@ import { loadStoredState } from './loadCommands';
 
 const getLoadStatus = store => selectStorageStatus(store.getState()).loadStatus;
 const getTeamNames = store => selectTeams(store.getState()).map(team => team.name);
-const launchOn = storage => startApplication({ services: { storage } });
+const launchOnStorage = storage => startApplication({ services: { storage } });
 
 async function createSeededStorage() {
   const storage = new FakeStorage();
@@ -70,7 +70,7 @@ test('waits for a slow read without a timeout', async () => {
   const readItem = storage.getItem.bind(storage);
   storage.getItem = key => new Promise(resolve => setTimeout(() => resolve(readItem(key)), 60_000));
 
-  const { store } = await launchOn(storage);
+  const { store } = await launchOnStorage(storage);
   await jest.advanceTimersByTimeAsync(180_000);
 
   expect(getTeamNames(store)).toEqual(['Comets']);
@@ -82,7 +82,7 @@ test('applies the migrations of an older format version', async () => {
     ...state,
     teams: { 'team-1': buildTeam({ name: 'New' }) },
   }));
-  const { store } = await launchOn(storage);
+  const { store } = await launchOnStorage(storage);
   expect(getTeamNames(store)).toEqual(['New']);
 });
 
@@ -91,7 +91,7 @@ describe.each(Object.entries(READ_FAILURES))('after %s', (description, injectFai
     const storage = await createSeededStorage();
     injectFailure(storage);
     const originalItems = { ...storage.items };
-    return { storage, originalItems, ...(await launchOn(storage)) };
+    return { storage, originalItems, ...(await launchOnStorage(storage)) };
   }
 
   test('reports the store as unreadable', async () => {
@@ -118,12 +118,12 @@ describe.each(Object.entries(READ_FAILURES))('after %s', (description, injectFai
 test('opens the teams that were created after starting empty', async () => {
   const storage = await createSeededStorage();
   READ_FAILURES['corrupt JSON'](storage);
-  const { store } = await launchOn(storage);
+  const { store } = await launchOnStorage(storage);
   await store.dispatch(loadStoredState({ skipUnreadable: true }));
   store.dispatch(teamSaved({ team: buildTeam({ name: 'Otters' }) }));
   await flushPromises();
 
-  const { store: restartedStore } = await launchOn(storage);
+  const { store: restartedStore } = await launchOnStorage(storage);
 
   expect(getTeamNames(restartedStore)).toEqual(['Otters']);
 });
@@ -131,7 +131,7 @@ test('opens the teams that were created after starting empty', async () => {
 test('keeps the teams when only another slice is unreadable', async () => {
   const storage = await createSeededStorage();
   storage.items['activeGames.0'] = '{';
-  const { store } = await launchOn(storage);
+  const { store } = await launchOnStorage(storage);
   await store.dispatch(loadStoredState({ skipUnreadable: true }));
   expect(getTeamNames(store)).toEqual(['Comets']);
 });
@@ -141,7 +141,7 @@ test('never writes to a store of a newer format version', async () => {
   editRecords(storage, { _persist: { version: FORMAT_VERSION + 1 } });
   const originalItems = { ...storage.items };
 
-  const { store } = await launchOn(storage);
+  const { store } = await launchOnStorage(storage);
   await store.dispatch(loadStoredState({ skipUnreadable: true }));
 
   expect(getLoadStatus(store)).toBe('newerVersion');

@@ -26,7 +26,7 @@ export function useClipPreview(clip, { isDragging, lastEdit }) {
     startPreview({ previewId, clip, fromSec });
   }
 
-  const followEdit = useEffectEvent(() => {
+  const replayAfterEdit = useEffectEvent(() => {
     if (isDragging) {
       // The clip can reach its end before the drag does.
       wasPlayingAtDragStartRef.current = isPlaying;
@@ -38,7 +38,7 @@ export function useClipPreview(clip, { isDragging, lastEdit }) {
   });
 
   useEffect(() => {
-    followEdit();
+    replayAfterEdit();
   }, [isDragging, lastEdit]);
 
   const togglePlayback = () => (isPlaying ? stopPreview() : playFrom(clip.startSec));

@@ -73,7 +73,7 @@ async function collectObservations({ steps, autoAdvance }) {
   let msSinceCommand = 0;
   let isNewClip = true;
 
-  function observe(details) {
+  function recordObservation(details) {
     const sources = game.listAudibleSources();
     const batterName = game.getBatterName();
     observations.push({ sources, batterName, lastCommandName, msSinceCommand, ...details });
@@ -83,12 +83,12 @@ async function collectObservations({ steps, autoAdvance }) {
     const callMethod = service[methodName].bind(service);
     service[methodName] = (...parameters) => {
       const result = callMethod(...parameters);
-      observe({ isStart: true, ...getDetails?.() });
+      recordObservation({ isStart: true, ...getDetails?.() });
       return result;
     };
   }
 
-  function takeClipStart() {
+  function consumeClipStart() {
     const { url, positionSec, volume } = audioPlayer;
     const { startSec } = selectClip(store.getState(), url.replace('library://', ''));
     const clipStart = isNewClip ? { offsetSec: positionSec - startSec, volume } : null;
@@ -96,7 +96,7 @@ async function collectObservations({ steps, autoAdvance }) {
     return { clipStart };
   }
 
-  observeCalls(audioPlayer, 'play', takeClipStart);
+  observeCalls(audioPlayer, 'play', consumeClipStart);
   observeCalls(textToSpeech, 'speak');
   observeCalls(textToSpeech, 'resume');
 
@@ -141,7 +141,7 @@ async function collectObservations({ steps, autoAdvance }) {
   for (const step of steps) {
     await stepHandlers[step.type](step);
     await flushPromises();
-    observe({ isStart: false });
+    recordObservation({ isStart: false });
   }
   game.stopApplication();
   return observations;

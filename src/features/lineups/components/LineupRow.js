@@ -10,7 +10,7 @@ import { SPACING, TYPOGRAPHY, createStylesHook } from '../../../theme/theme';
 import { PlayerAvatar } from '../../players/components/PlayerAvatar';
 import { formatFullName } from '../../players/playerName';
 
-const LIFT_DELAY_MS = 200;
+const DRAG_START_DELAY_MS = 200;
 const HANDLE_WIDTH = 70;
 const ROW_MARGIN = SPACING.xs;
 
@@ -62,7 +62,7 @@ export function LineupRow({
         aria-label={`Move ${name}`}
         aria-selected={isMoving}
         isReadOnly={isReadOnly}
-        delayLongPress={LIFT_DELAY_MS}
+        delayLongPress={DRAG_START_DELAY_MS}
         style={styles.handle}
         onPress={onHandlePress}
         // Unlike onPressIn, this starts no drag for a plain tap.

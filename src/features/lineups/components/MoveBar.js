@@ -3,7 +3,7 @@ import { IconButton } from '../../../components/IconButton';
 import { SlideIn } from '../../../components/SlideIn';
 import { RADIUS, SPACING, createStylesHook } from '../../../theme/theme';
 
-/** Reorders without a drag. It is outside the list, so its buttons stay put for repeated presses. */
+/** Reorders without a drag. It is outside the list, so its buttons do not move between presses. */
 export function MoveBar({ player, index, slotCount, onMove, onClose }) {
   const styles = useStyles();
   return (

@@ -26,7 +26,8 @@ export function PlansScreen({ navigation, route }) {
   const entitlement = useSelector(selectEntitlement);
   const currentTier = useSelector(selectTier);
   const { status: productsStatus, products, loadProducts } = useProducts();
-  // After a lapse, the cached tier is the one to renew.
+  // After a lapse, the cached tier is the one to renew. It may lack the announcer, so that reason
+  // starts from 'free', which leaves the choice to findUpgradeTier.
   const [pressedTier, setPressedTier] = useState(
     reason === 'announcer' ? 'free' : entitlement.tier,
   );

@@ -10,16 +10,16 @@ import { ROW_ARTWORK_SIZE, rowStyles } from './listLayout';
 /** An artist or a playlist. */
 export function CollectionRow({ kind, collection, onPress }) {
   const { title, songs } = collection;
-  const songCount = formatCount(songs.length, 'song');
+  const songCountText = formatCount(songs.length, 'song');
   return (
-    <Touchable aria-label={`${title}, ${songCount}`} style={rowStyles.row} onPress={onPress}>
+    <Touchable aria-label={`${title}, ${songCountText}`} style={rowStyles.row} onPress={onPress}>
       <CollectionArtwork kind={kind} songs={songs} size={ROW_ARTWORK_SIZE} />
       <View style={rowStyles.texts}>
         <AppText variant="bodyStrong" numberOfLines={1}>
           {title}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {songCount}
+          {songCountText}
         </AppText>
       </View>
       <Icon name="chevron-right" color="textMuted" />

@@ -4,8 +4,8 @@ import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { SkeletonRows } from '../../../components/SkeletonRows';
-import { invalidateLibrary } from '../libraryThunks';
-import { HOW_TO_ADD_SONGS } from '../musicAdvice';
+import { invalidateLibrary } from '../libraryCommands';
+import { ADD_SONGS_ADVICE } from '../musicAdvice';
 import { useSongLibrary } from '../useSongLibrary';
 import { LibraryBrowser } from './LibraryBrowser';
 
@@ -35,7 +35,7 @@ export function LibraryLoader({ clipRequest }) {
       <EmptyState
         icon="music-note-plus"
         title="No songs on this phone"
-        message={`${HOW_TO_ADD_SONGS} Songs inside streaming apps can’t play in other apps.`}
+        message={`${ADD_SONGS_ADVICE} Songs inside streaming apps can’t play in other apps.`}
       >
         <Button label="Check again" onPress={reloadLibrary} />
       </EmptyState>
@@ -46,7 +46,7 @@ export function LibraryLoader({ clipRequest }) {
       <EmptyState
         icon="cloud-download-outline"
         title="No playable songs"
-        message={`Cloud and subscription songs can’t play in other apps. ${HOW_TO_ADD_SONGS}`}
+        message={`Cloud and subscription songs can’t play in other apps. ${ADD_SONGS_ADVICE}`}
       >
         <Button label="Check again" onPress={reloadLibrary} />
         <Button label="See my songs" variant="plain" onPress={() => setIsShowingUnplayable(true)} />

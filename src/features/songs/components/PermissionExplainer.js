@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { useServices } from '../../../store/ServicesContext';
-import { requestMusicPermission } from '../libraryThunks';
+import { requestMusicPermission } from '../libraryCommands';
 
 const PURPOSE = 'Walk-up songs come from the music on this phone. Nothing is uploaded.';
 

@@ -5,7 +5,7 @@ import { Screen } from '../../../components/Screen';
 import { BackButton, ScreenHeader } from '../../../components/ScreenHeader';
 import { LibraryLoader } from '../components/LibraryLoader';
 import { PermissionExplainer } from '../components/PermissionExplainer';
-import { refreshMusicPermission } from '../libraryThunks';
+import { refreshMusicPermission } from '../libraryCommands';
 import { selectMusicPermission } from '../songsSlice';
 
 export function SongPickerScreen({ route }) {

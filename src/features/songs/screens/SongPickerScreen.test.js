@@ -114,7 +114,7 @@ describe('drill-down', () => {
     expect(listSongTitles()).toEqual(expectedTitles);
   });
 
-  test('keeps the tab and the query during a trip to the trimmer', async () => {
+  test('keeps the tab and the query after returning from the trimmer', async () => {
     await renderSongPicker();
     await pressControl('Artists', 'tab');
     await typeText(SEARCH_FIELD, 'los');

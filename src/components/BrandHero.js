@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import mark from '../../../assets/icon/mark.json';
-import { RADIUS, createStylesHook, useTheme } from '../../../theme/theme';
+import mark from '../assets/icon/mark.json';
+import { RADIUS, createStylesHook, useTheme } from '../theme/theme';
 
 const MAX_TILE_SIZE = 140;
 const MARK_SCALE = 0.84;
