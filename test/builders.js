@@ -1,7 +1,11 @@
 // Records with valid defaults. A test overrides only the fields that it is about.
 
 const CREATED_AT = '2026-01-01T12:00:00.000Z';
-const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** The ISO date `dayCount` days from now. */
+export const buildDate = dayCount => new Date(Date.now() + dayCount * DAY_MS).toISOString();
 
 export const buildTeam = overrides => ({
   id: 'team-1',
@@ -64,7 +68,7 @@ export const buildLineup = overrides => ({
 export const buildEvent = overrides => ({
   id: 'event-1',
   teamId: 'team-1',
-  startsAt: new Date(Date.now() + DAY_MS).toISOString(),
+  startsAt: buildDate(1),
   opponent: 'Hawks',
   location: null,
   home: true,
@@ -106,7 +110,7 @@ export const buildActiveGame = overrides =>
 export const buildEntitlement = ({ tier = 'allstar', ...overrides } = {}) => ({
   tier,
   trialGameUsed: false,
-  expiresAt: tier === 'free' ? null : new Date(Date.now() + 30 * DAY_MS).toISOString(),
+  expiresAt: tier === 'free' ? null : buildDate(30),
   checkedAt: new Date().toISOString(),
   ...overrides,
 });

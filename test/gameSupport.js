@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceClock } from './advanceClock';
 import { buildActiveGame, buildTeam } from './builders';
 import { pressControl, renderApp } from './renderApp';
-
-afterEach(() => jest.restoreAllMocks());
-
-export function advanceClock(durationMs) {
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + durationMs);
-}
 
 /** Launches the app into an active game whose batting order is `players`. */
 export function renderGame({ players, team, game, services, ...data }) {

@@ -2,9 +2,12 @@ import { selectCurrentBatter } from '../src/features/game/gameSelectors';
 import { toggleIntro } from '../src/features/game/transport/transportCommands';
 import { selectPlayback } from '../src/features/playback/playbackSlice';
 import { selectToast } from '../src/store/toastSlice';
+import { advanceClock } from './advanceClock';
 import { buildActiveGame, buildClip, buildRoster, buildTeam } from './builders';
 import { flushPromises } from './fakes/flushPromises';
 import { startApplication } from './startApplication';
+
+export const ARIA_BATTER_KEY = 'active-game-1:player-1';
 
 const PLAYER_FIELDS = {
   Aria: { announceEnabled: true, clipId: 'aria' },
@@ -66,7 +69,7 @@ export async function startPlaybackGame({
     dispatchAndWait,
     /** Presses Play a second after the previous command, so that it is never a double tap. */
     pressPlay() {
-      jest.setSystemTime(Date.now() + 1000);
+      advanceClock(1000);
       return dispatchAndWait(toggleIntro());
     },
     getPlayback: () => selectPlayback(store.getState()),

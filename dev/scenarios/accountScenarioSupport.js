@@ -1,5 +1,3 @@
-import { subDays } from 'date-fns/subDays';
-
 import { createOfflineApi } from '../../test/fakes/createOfflineApi';
 import { buildSampleData } from '../sampleData';
 
@@ -9,7 +7,6 @@ export const SAMPLE_USER = {
   email: 'dana.delgado@example.com',
 };
 
-export const formatDaysAgo = dayCount => subDays(Date.now(), dayCount).toISOString();
 export const createPendingPromise = () => new Promise(() => {});
 
 /** A scenario with the sample teams, a signed-in user and an offline API with `api` as overrides. */

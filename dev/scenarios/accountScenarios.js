@@ -1,11 +1,7 @@
+import { buildDate } from '../../test/builders';
 import { createOfflineApi } from '../../test/fakes/createOfflineApi';
 import { buildSampleData } from '../sampleData';
-import {
-  SAMPLE_USER,
-  buildSignedInScenario,
-  createPendingPromise,
-  formatDaysAgo,
-} from './accountScenarioSupport';
+import { SAMPLE_USER, buildSignedInScenario, createPendingPromise } from './accountScenarioSupport';
 
 const ACCOUNT_ROUTES = [{ name: 'Teams' }, { name: 'Account' }];
 const DELETE_ROUTES = [...ACCOUNT_ROUTES, { name: 'DeleteAccount' }];
@@ -92,11 +88,11 @@ export const accountScenarios = {
   }),
   'account-lapsed': buildSignedInScenario({
     routes: ACCOUNT_ROUTES,
-    entitlement: { tier: 'pro', expiresAt: formatDaysAgo(3) },
+    entitlement: { tier: 'pro', expiresAt: buildDate(-3) },
   }),
   'account-unconfirmed': buildSignedInScenario({
     routes: ACCOUNT_ROUTES,
-    entitlement: { checkedAt: formatDaysAgo(8) },
+    entitlement: { checkedAt: buildDate(-8) },
   }),
   'account-local': {
     data: buildSampleData({ entitlement: { tier: 'pro' } }),

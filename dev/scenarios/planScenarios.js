@@ -1,9 +1,6 @@
+import { buildDate } from '../../test/builders';
 import { buildSampleData } from '../sampleData';
-import {
-  buildSignedInScenario,
-  createPendingPromise,
-  formatDaysAgo,
-} from './accountScenarioSupport';
+import { buildSignedInScenario, createPendingPromise } from './accountScenarioSupport';
 
 const SUBSCRIBE_STEPS = [{ press: 'Subscribe to Pro' }];
 
@@ -47,10 +44,10 @@ export const planScenarios = {
   'plans-unavailable': buildPlansScenario({ billing: { outcome: 'unavailable' } }),
   'plans-nothing-to-restore': buildPlansScenario({ steps: [{ press: 'Restore' }] }),
 
-  'plan-notice-due': buildSignedInScenario({ entitlement: { checkedAt: formatDaysAgo(6) } }),
-  'plan-notice-overdue': buildSignedInScenario({ entitlement: { checkedAt: formatDaysAgo(8) } }),
+  'plan-notice-due': buildSignedInScenario({ entitlement: { checkedAt: buildDate(-6) } }),
+  'plan-notice-overdue': buildSignedInScenario({ entitlement: { checkedAt: buildDate(-8) } }),
   'plan-notice-dialog': buildSignedInScenario({
-    entitlement: { checkedAt: formatDaysAgo(8) },
+    entitlement: { checkedAt: buildDate(-8) },
     steps: [{ press: 'Add team' }],
   }),
 };

@@ -2,14 +2,8 @@ import { FakeMusicLibrary } from '../../test/fakes/FakeMusicLibrary';
 import { generateSongRows } from '../generateSongRows';
 import { buildSampleData } from '../sampleData';
 import sampleSongs from '../sampleSongs.json';
+import { buildClipRoutes } from './buildClipRoutes';
 
-const PLAYER = { teamId: 'comets', playerId: 'comets-1' };
-const CLIP_REQUEST = {
-  ...PLAYER,
-  returnRouteName: 'PlayerEditor',
-  field: 'clip',
-  ownerLabel: 'Aria · #7',
-};
 const SEARCH_FIELD = 'Search your music';
 
 const buildExtraSong = tags => ({ libraryItemId: tags.title, durationSec: 150, ...tags });
@@ -60,11 +54,7 @@ const createListingSetup = listItems => services =>
 function buildScenario(configureServices, ...steps) {
   return {
     data: buildSampleData(),
-    routes: [
-      { name: 'Teams' },
-      { name: 'PlayerEditor', params: PLAYER },
-      { name: 'SongPicker', params: { clipRequest: CLIP_REQUEST } },
-    ],
+    routes: buildClipRoutes('SongPicker'),
     configureServices,
     steps,
   };

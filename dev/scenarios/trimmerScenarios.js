@@ -1,26 +1,15 @@
 import { FakeMusicLibrary } from '../../test/fakes/FakeMusicLibrary';
 import { buildSampleData } from '../sampleData';
+import { buildClipRoutes } from './buildClipRoutes';
 
 const data = buildSampleData();
 const findClip = playerId => data.clips.find(clip => clip.id === `clip-${playerId}`);
 
 const SAVED_CLIP = findClip('comets-1');
 const { id, startSec, endSec, ...SONG } = SAVED_CLIP;
-const PLAYER_PARAMS = { teamId: 'comets', playerId: 'comets-1' };
-const CLIP_REQUEST = {
-  ...PLAYER_PARAMS,
-  returnRouteName: 'PlayerEditor',
-  field: 'clip',
-  ownerLabel: 'Aria · #7',
-};
 
 function buildScenario(clip, steps) {
-  const routes = [
-    { name: 'Teams' },
-    { name: 'PlayerEditor', params: PLAYER_PARAMS },
-    { name: 'ClipTrimmer', params: { clipRequest: CLIP_REQUEST, clip } },
-  ];
-  return { data, routes, steps };
+  return { data, routes: buildClipRoutes('ClipTrimmer', { clip }), steps };
 }
 
 export const trimmerScenarios = {

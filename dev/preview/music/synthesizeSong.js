@@ -1,7 +1,7 @@
 const { playBass, playHiHat, playKeys, playKick, playLead, playSnare } = require('./instruments');
+const { BYTES_PER_SAMPLE, buildWavFile } = require('./wavFile');
 
 const SAMPLE_RATE_HZ = 32000;
-const BYTES_PER_SAMPLE = 2;
 const RAMP_SAMPLE_COUNT = 160;
 // A step is an eighth note.
 const STEPS_PER_BAR = 8;
@@ -77,23 +77,6 @@ function renderSection(sectionName, { progression, melody, tonicHz, beatsPerMinu
   return Buffer.from(new Int16Array(samples.map(sample => 30000 * Math.tanh(sample))).buffer);
 }
 
-function buildWavHeader(dataByteCount) {
-  const header = Buffer.alloc(44);
-  header.write('RIFF', 0);
-  header.writeUInt32LE(36 + dataByteCount, 4);
-  header.write('WAVEfmt ', 8);
-  header.writeUInt32LE(16, 16); // Format chunk size
-  header.writeUInt16LE(1, 20); // PCM
-  header.writeUInt16LE(1, 22); // Channel count
-  header.writeUInt32LE(SAMPLE_RATE_HZ, 24);
-  header.writeUInt32LE(SAMPLE_RATE_HZ * BYTES_PER_SAMPLE, 28);
-  header.writeUInt16LE(BYTES_PER_SAMPLE, 32);
-  header.writeUInt16LE(8 * BYTES_PER_SAMPLE, 34);
-  header.write('data', 36);
-  header.writeUInt32LE(dataByteCount, 40);
-  return header;
-}
-
 /** Returns a WAV file whose key, tempo, chords and melody depend on `songIndex`. */
 function synthesizeSong(songIndex, durationSec) {
   const style = {
@@ -110,7 +93,7 @@ function synthesizeSong(songIndex, durationSec) {
     Math.round(durationSec * SAMPLE_RATE_HZ) * BYTES_PER_SAMPLE,
     Buffer.concat(ARRANGEMENT.map(name => sectionsByName[name])),
   );
-  return Buffer.concat([buildWavHeader(data.length), data]);
+  return buildWavFile(data, SAMPLE_RATE_HZ);
 }
 
 module.exports = { synthesizeSong };

@@ -1,3 +1,4 @@
+import { advanceClock } from '../../../test/advanceClock';
 import { buildLineup, buildRoster, buildTeam } from '../../../test/builders';
 import { startApplication } from '../../../test/startApplication';
 import { selectGameHasFeature } from '../plans/tierRules';
@@ -12,12 +13,6 @@ import { resumeGame, startGame } from './gameCommands';
 import { selectActiveGames, selectCurrentBatter, selectOpenedGame } from './gameSelectors';
 
 const HOUR_MS = 60 * 60 * 1000;
-
-afterEach(() => jest.restoreAllMocks());
-
-function advanceHours(hourCount) {
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + hourCount * HOUR_MS);
-}
 
 async function startTestGame(entitlement) {
   const application = await startApplication({
@@ -83,20 +78,20 @@ describe('the tier of a game', () => {
 
   test('outlasts a plan that expires within 12 hours of the start', async () => {
     const { store } = await startTestGame(buildExpiringPlan());
-    advanceHours(11);
+    advanceClock(11 * HOUR_MS);
     expect(store.dispatch(resumeGame('team-1'))).toEqual({ restriction: null });
     expect(selectGameHasFeature(store.getState(), 'announcer')).toBe(true);
   });
 
   test('is checked like a new start when the game is resumed after 12 hours', async () => {
     const { store } = await startTestGame(buildExpiringPlan());
-    advanceHours(13);
+    advanceClock(13 * HOUR_MS);
     expect(store.dispatch(resumeGame('team-1'))).toEqual({ restriction: 'trialUsed' });
   });
 
   test('closes the game on foreground once it has expired', async () => {
     const { store, services } = await startTestGame({ tier: 'free' });
-    advanceHours(13);
+    advanceClock(13 * HOUR_MS);
     services.appLifecycle.emitEvent({ isForeground: true });
     expect(selectOpenedGame(store.getState())).toBeNull();
     expect(selectActiveGames(store.getState())).toHaveLength(1);

@@ -1,12 +1,11 @@
 import { FakeBilling } from '../../../dev/FakeBilling';
 import {
   SESSION_TOKEN,
-  buildDate,
   buildErrorResult,
   buildSignedInOptions,
-  deferNextCall,
 } from '../../../test/accountSupport';
-import { buildEntitlement } from '../../../test/builders';
+import { buildDate, buildEntitlement } from '../../../test/builders';
+import { deferNextCall } from '../../../test/deferNextCall';
 import { flushPromises } from '../../../test/fakes/flushPromises';
 import { startApplication } from '../../../test/startApplication';
 import { signOut } from '../account/accountCommands';

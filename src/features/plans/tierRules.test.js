@@ -1,5 +1,10 @@
-import { buildDate } from '../../../test/accountSupport';
-import { buildActiveGame, buildEntitlement, buildRoster, buildTeam } from '../../../test/builders';
+import {
+  buildActiveGame,
+  buildDate,
+  buildEntitlement,
+  buildRoster,
+  buildTeam,
+} from '../../../test/builders';
 import {
   selectAddPlayerRestriction,
   selectAddTeamRestriction,

@@ -1,4 +1,5 @@
 import { buildPlayer, buildTeam } from '../../../test/builders';
+import { deferNextCall } from '../../../test/deferNextCall';
 import { FakePhotos } from '../../../test/fakes/FakePhotos';
 import { flushPromises } from '../../../test/fakes/flushPromises';
 import { buildValidPlayerDraft } from '../../../test/rosterSupport';
@@ -21,11 +22,7 @@ async function removeSavedPhoto(store) {
 
 test('deletes a removed photo only after the records are written', async () => {
   const { store, services } = await startWithPhotos();
-  let finishWrite;
-  const pendingWrite = new Promise(resolve => {
-    finishWrite = resolve;
-  });
-  jest.spyOn(services.storage, 'setItem').mockReturnValue(pendingWrite);
+  const finishWrite = deferNextCall(jest.spyOn(services.storage, 'setItem'));
 
   await removeSavedPhoto(store);
   expect(services.photos.fileNames).toEqual(['saved.jpg']);

@@ -1,14 +1,13 @@
+import { advanceClock } from '../../../test/advanceClock';
 import { FakeStorage } from '../../../test/fakes/FakeStorage';
 import { flushPromises } from '../../../test/fakes/flushPromises';
-import { startPlaybackGame } from '../../../test/startPlaybackGame';
+import { ARIA_BATTER_KEY, startPlaybackGame } from '../../../test/startPlaybackGame';
 import { localDataErased } from '../../store/storeActions';
 import { scoreStepped } from '../game/activeGamesSlice';
 import { goToNextBatter } from '../game/transport/transportCommands';
 
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());
-
-const ARIA_BATTER_KEY = 'active-game-1:player-1';
 
 /** Starts a game whose stored state is not read until `finishLoading` is called. */
 async function startLoadingGame() {
@@ -106,7 +105,7 @@ describe('while storage is loading', () => {
     const { watchConnection, finishLoading } = await startLoadingGame();
     const replyPromise = watchConnection.deliverCommand('play', { batterKey: ARIA_BATTER_KEY });
 
-    jest.setSystemTime(Date.now() + 60_000);
+    advanceClock(60_000);
     await finishLoading();
 
     expect(await replyPromise).toMatchObject({

@@ -1,16 +1,16 @@
+import { advanceClock } from '../../../test/advanceClock';
 import { buildCommandPayload } from '../../../test/fakes/FakeWatchConnection';
 import { startApplication } from '../../../test/startApplication';
-import { startPlaybackGame } from '../../../test/startPlaybackGame';
+import { ARIA_BATTER_KEY, startPlaybackGame } from '../../../test/startPlaybackGame';
 import { goToNextBatter, playTeamMusic } from '../game/transport/transportCommands';
 
 jest.useFakeTimers();
 
-const ARIA_BATTER_KEY = 'active-game-1:player-1';
 const STOP_FADE_MS = 300;
 
 /** Presses a second after the previous command, so that it is never a double tap. */
 function pressWatchButton({ watchConnection }, action, overrides) {
-  jest.setSystemTime(Date.now() + 1000);
+  advanceClock(1000);
   return watchConnection.deliverCommand(action, overrides);
 }
 

@@ -1,6 +1,8 @@
 // A test signal that encodes its own position: a 1 kHz pilot and four carriers near 2 to 5 kHz.
 // Carrier i gains one cycle on its pilot harmonic every PERIODS_SEC[i], so the relative phases
 // give the position, whatever the volume.
+const { BYTES_PER_SAMPLE, buildWavFile } = require('../../../dev/preview/music/wavFile');
+
 const SAMPLE_RATE = 48_000;
 const SIGNAL_DURATION_SEC = 120;
 const FRAME_LENGTH = 192;
@@ -11,7 +13,6 @@ const PERIODS_SEC = [128, 8, 0.5, 1 / 32];
 const CARRIERS_HZ = PERIODS_SEC.map((periodSec, index) => (index + 2) * PILOT_HZ + 1 / periodSec);
 const FREQUENCIES_HZ = [PILOT_HZ, ...CARRIERS_HZ];
 const TAU = 2 * Math.PI;
-const WAV_HEADER_LENGTH = 44;
 
 function calculateSample(timeSec) {
   let sum = 0;
@@ -24,24 +25,12 @@ function calculateSample(timeSec) {
 /** Returns the signal as a mono 16-bit PCM WAV file. */
 function generateSignalWav() {
   const sampleCount = SIGNAL_DURATION_SEC * SAMPLE_RATE;
-  const wav = Buffer.alloc(WAV_HEADER_LENGTH + sampleCount * 2);
-  wav.write('RIFF', 0);
-  wav.writeUInt32LE(wav.length - 8, 4);
-  wav.write('WAVEfmt ', 8);
-  wav.writeUInt32LE(16, 16); // format chunk size
-  wav.writeUInt16LE(1, 20); // PCM
-  wav.writeUInt16LE(1, 22); // channel count
-  wav.writeUInt32LE(SAMPLE_RATE, 24);
-  wav.writeUInt32LE(SAMPLE_RATE * 2, 28); // byte rate
-  wav.writeUInt16LE(2, 32); // block alignment
-  wav.writeUInt16LE(16, 34); // bit depth
-  wav.write('data', 36);
-  wav.writeUInt32LE(sampleCount * 2, 40);
+  const data = Buffer.alloc(sampleCount * BYTES_PER_SAMPLE);
   for (let index = 0; index < sampleCount; index++) {
     const value = Math.round(calculateSample(index / SAMPLE_RATE) * 32767);
-    wav.writeInt16LE(value, WAV_HEADER_LENGTH + index * 2);
+    data.writeInt16LE(value, index * BYTES_PER_SAMPLE);
   }
-  return wav;
+  return buildWavFile(data, SAMPLE_RATE);
 }
 
 /** A Hann-windowed DFT kernel whose phase is referenced to the center of the frame. */

@@ -10,11 +10,10 @@ import {
   SESSION_TOKEN,
   SIGN_IN_RESULT,
   USER,
-  buildDate,
   buildSignedInOptions,
   createMockApi,
 } from '../../../../test/accountSupport';
-import { buildTeam } from '../../../../test/builders';
+import { buildDate, buildTeam } from '../../../../test/builders';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 import { selectTier } from '../../plans/tierRules';
 import { selectTeams } from '../../records/recordSelectors';

@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { WELCOME_TITLE, confirmDeletion, findHeading } from '../../../../test/accountSteps';
-import {
-  buildErrorResult,
-  buildSignedInOptions,
-  deferNextCall,
-} from '../../../../test/accountSupport';
+import { buildErrorResult, buildSignedInOptions } from '../../../../test/accountSupport';
 import { buildEntitlement, buildPlayer, buildTeam } from '../../../../test/builders';
+import { deferNextCall } from '../../../../test/deferNextCall';
 import { FakePhotos } from '../../../../test/fakes/FakePhotos';
 import { flushPromises } from '../../../../test/fakes/flushPromises';
 import { performAction, pressControl, renderApp, typeText } from '../../../../test/renderApp';

@@ -4,6 +4,7 @@ import { buildClip, buildPlayer, buildRoster } from '../../../../test/builders';
 import { FakeMusicLibrary } from '../../../../test/fakes/FakeMusicLibrary';
 import { pressTransportButton, renderGame } from '../../../../test/gameSupport';
 import { performAction, pressControl } from '../../../../test/renderApp';
+import { chooseSong } from '../../../../test/rosterSupport';
 
 const players = buildRoster(['Aria', 'Mason']);
 const CLIP_PLAYER_DATA = { players: [buildPlayer({ clipId: 'clip-1' })], clips: [buildClip()] };
@@ -62,8 +63,7 @@ test('sets team music through the picker when the button has no clip', async () 
   const { services } = await renderGame(CLIP_PLAYER_DATA);
 
   await pressControl('Between innings');
-  await pressControl(/^Thunder Alley/);
-  await pressControl('Use this clip');
+  await chooseSong('Thunder Alley');
   await pressControl('Between innings');
 
   expect(services.audioPlayer.getAudibleTrack()).toMatchObject({ url: 'library://song-1' });

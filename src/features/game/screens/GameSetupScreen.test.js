@@ -11,6 +11,7 @@ import {
 } from '../../../../test/builders';
 import { restartApp } from '../../../../test/gameSupport';
 import { pressControl, renderApp, typeText } from '../../../../test/renderApp';
+import { chooseSong } from '../../../../test/rosterSupport';
 import { selectFinishedGame } from '../../records/recordSelectors';
 import { selectOpenedGame } from '../gameSelectors';
 import { selectAutoAdvance } from '../settingsSlice';
@@ -87,8 +88,7 @@ test('gives a listed player a song without leaving the setup', async () => {
   await renderSetup({ players: [{ ...aria, clipId: 'clip-1' }, mason], clips: [buildClip()] });
 
   await pressControl('Mason: No song yet. Choose a song');
-  await pressControl(/^Thunder Alley/);
-  await pressControl('Use this clip');
+  await chooseSong('Thunder Alley');
 
   expect(screen.getByText('Everyone’s ready')).toBeOnTheScreen();
 });

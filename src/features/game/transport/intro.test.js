@@ -1,3 +1,4 @@
+import { advanceClock } from '../../../../test/advanceClock';
 import { startPlaybackGame } from '../../../../test/startPlaybackGame';
 import { selectClipStatus } from '../../songs/songsSlice';
 
@@ -87,9 +88,9 @@ describe('with a player whose position lags by 50 ms', () => {
     const game = await startIntro();
     await game.textToSpeech.finishUtterance();
     await game.backgroundAudio.advanceTime(300);
-    jest.setSystemTime(Date.now() + 50);
+    advanceClock(50);
     while (game.audioPlayer.isPlaying) {
-      jest.setSystemTime(Date.now() + 50);
+      advanceClock(50);
       await game.audioPlayer.advancePlayback(0.05);
     }
     return game;

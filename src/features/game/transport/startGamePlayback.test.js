@@ -1,3 +1,4 @@
+import { advanceClock } from '../../../../test/advanceClock';
 import { startPlaybackGame } from '../../../../test/startPlaybackGame';
 import { localDataErased } from '../../../store/storeActions';
 import { playerDeleted, teamDeleted } from '../../records/recordsSlice';
@@ -12,7 +13,7 @@ const teamId = 'team-1';
 async function startBenClip(options) {
   const game = await startPlaybackGame({ batterName: 'Ben', ...options });
   await game.pressPlay();
-  jest.setSystemTime(Date.now() + 1000);
+  advanceClock(1000);
   return game;
 }
 

@@ -1,3 +1,5 @@
+import { advanceClock } from '../../../../test/advanceClock';
+import { deferNextCall } from '../../../../test/deferNextCall';
 import { flushPromises } from '../../../../test/fakes/flushPromises';
 import { startPlaybackGame } from '../../../../test/startPlaybackGame';
 import { endGame } from '../gameCommands';
@@ -81,11 +83,7 @@ describe('lineup commands', () => {
 
   test('a late load reply for the previous batter does not seek the current clip', async () => {
     const game = await startPlaybackGame();
-    let sendLateReply;
-    const lateReply = new Promise(resolve => {
-      sendLateReply = resolve;
-    });
-    jest.spyOn(game.audioPlayer, 'load').mockReturnValueOnce(lateReply);
+    const sendLateReply = deferNextCall(jest.spyOn(game.audioPlayer, 'load'));
     await game.dispatchAndWait(goToNextBatter());
     await game.dispatchAndWait(goToPreviousBatter());
 
@@ -117,7 +115,7 @@ describe('double taps', () => {
   async function sendTwice(createCommand, intervalMs) {
     const game = await startPlaybackGame();
     await game.dispatchAndWait(createCommand());
-    jest.setSystemTime(Date.now() + intervalMs);
+    advanceClock(intervalMs);
     await game.dispatchAndWait(createCommand());
     return game;
   }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { advanceClock } from '../../../../test/advanceClock';
 import { flushPromises } from '../../../../test/fakes/flushPromises';
 import { startPlaybackGame } from '../../../../test/startPlaybackGame';
 import { selectClip } from '../../records/recordSelectors';
@@ -109,7 +110,7 @@ async function collectObservations({ steps, autoAdvance }) {
       isNewClip ||= !isPauseOrResume;
       lastCommandName = name;
       msSinceCommand = 0;
-      jest.setSystemTime(Date.now() + 300);
+      advanceClock(300);
       store.dispatch(COMMANDS[name]);
     },
     reply: ({ index, isFailure }) =>

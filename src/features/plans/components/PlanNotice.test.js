@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { findHeading } from '../../../../test/accountSteps';
-import { USER, buildDate, buildSignedInOptions } from '../../../../test/accountSupport';
-import { buildEntitlement, buildTeam } from '../../../../test/builders';
+import { USER, buildSignedInOptions } from '../../../../test/accountSupport';
+import { advanceClock } from '../../../../test/advanceClock';
+import { DAY_MS, buildDate, buildEntitlement, buildTeam } from '../../../../test/builders';
 import { performAction, pressControl, renderApp } from '../../../../test/renderApp';
 
 const OVERDUE_TITLE = 'Connect once to confirm your plan';
@@ -17,11 +18,10 @@ const renderTeams = (cacheAgeDays, data) =>
 test('appears when the app returns to the foreground in the last two offline days', async () => {
   const { services } = await renderTeams(4);
   expect(screen.queryByText(/confirm your plan/)).toBeNull();
-  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(buildDate(2)));
+  advanceClock(2 * DAY_MS);
 
   await performAction(() => services.appLifecycle.emitEvent({ isForeground: true }));
 
-  nowSpy.mockRestore();
   expect(screen.getByText('Connect soon to confirm your plan')).toBeOnTheScreen();
 });
 

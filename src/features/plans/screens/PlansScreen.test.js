@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { FakeBilling } from '../../../../dev/FakeBilling';
 import { findHeading } from '../../../../test/accountSteps';
-import { buildDate, buildSignedInOptions } from '../../../../test/accountSupport';
-import { buildEntitlement } from '../../../../test/builders';
+import { buildSignedInOptions } from '../../../../test/accountSupport';
+import { buildDate, buildEntitlement } from '../../../../test/builders';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 import { createBilling } from '../../../services/billing';
 import { selectTier } from '../tierRules';

@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakeBilling } from '../../../../dev/FakeBilling';
-import { buildEvent, buildFinishedGame, buildPlayer, buildTeam } from '../../../../test/builders';
-import { advanceClock } from '../../../../test/gameSupport';
+import { advanceClock } from '../../../../test/advanceClock';
+import {
+  DAY_MS,
+  buildEvent,
+  buildFinishedGame,
+  buildPlayer,
+  buildTeam,
+} from '../../../../test/builders';
 import { performAction, pressControl, renderApp, typeText } from '../../../../test/renderApp';
 
-const TWO_DAYS_MS = 48 * 60 * 60 * 1000;
 const FREE_TIER = { entitlement: { tier: 'free' } };
 
 function renderSchedule(data, services) {
@@ -55,7 +60,7 @@ test('shows the result on a played event', async () => {
 test('moves an elapsed event to Past when the app resumes', async () => {
   const { services } = await renderSchedule({ events: [buildEvent()] });
 
-  advanceClock(TWO_DAYS_MS);
+  advanceClock(2 * DAY_MS);
   await performAction(() => services.appLifecycle.emitEvent({ isForeground: true }));
 
   expect(screen.getByRole('heading', { name: 'Past' })).toBeOnTheScreen();
