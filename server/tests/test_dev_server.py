@@ -38,13 +38,26 @@ def read_failure_line(process):
     return line
 
 
-@pytest.mark.parametrize("stop_signal", [signal.SIGINT, signal.SIGTERM])
-def test_process_serves_on_loopback_until_signal(start_dev_process, create_client, stop_signal):
+def read_base_url(process):
+    return process.stdout.readline().split()[-1]
+
+
+def test_process_listens_on_loopback_by_default(start_dev_process):
+    assert read_base_url(start_dev_process()).startswith("http://127.0.0.1:")
+
+
+def test_process_prints_sign_in_code(start_dev_process, create_client):
     process = start_dev_process()
-    base_url = process.stdout.readline().split()[-1]
-    assert base_url.startswith("http://127.0.0.1:")
-    assert create_client(base_url).request_code().status_code == 202
+
+    assert create_client(read_base_url(process)).request_code().status_code == 202
     assert process.stdout.readline().startswith(f"Sign-in code for {EMAIL}: ")
+
+
+@pytest.mark.parametrize("stop_signal", [signal.SIGINT, signal.SIGTERM])
+def test_process_exits_without_output_on_signal(start_dev_process, create_client, stop_signal):
+    process = start_dev_process()
+    create_client(read_base_url(process)).request_code().raise_for_status()
+    process.stdout.readline()
 
     process.send_signal(stop_signal)
 

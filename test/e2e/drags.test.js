@@ -39,7 +39,9 @@ describe('touch drags', () => {
 
     await performTouchDrag(marker, { deltaX: 90 });
 
-    await marker.page().getByRole('radio', { name: 'End 1:02', checked: true }).waitFor();
+    await assert.doesNotReject(
+      marker.page().getByRole('radio', { name: 'End 1:02', checked: true }).waitFor(),
+    );
   });
 
   test('a vertical drag leaves a trim marker unchanged', async () => {
@@ -57,6 +59,8 @@ describe('touch drags', () => {
     const handle = page.getByRole('button', { name: 'Move Aria Delgado' });
     await performTouchDrag(handle, { deltaY: 2.2 * ROW_HEIGHT });
 
-    await page.getByRole('switch').nth(2).and(page.getByLabel('Include Aria Delgado')).waitFor();
+    await assert.doesNotReject(
+      page.getByRole('switch').nth(2).and(page.getByLabel('Include Aria Delgado')).waitFor(),
+    );
   });
 });
