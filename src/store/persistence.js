@@ -86,7 +86,6 @@ export function createPersistence(storage) {
     readSlices,
     startPersisting,
     flushWrites: writeQueue.drainQueue,
-    getCurrentStorageKeys: () => SLICE_NAMES.map(getStorageKey),
     hasRecoveryCopy: sliceName => readResults[sliceName].generation > 0,
   };
 }
