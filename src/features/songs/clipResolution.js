@@ -2,7 +2,7 @@ import { selectClip } from '../records/recordSelectors';
 import { clipRelinked } from '../records/recordsSlice';
 import { refreshMusicPermission } from './libraryCommands';
 import { findRelinkTarget, hasSameTitleAndDuration } from './songMatching';
-import { clipChecked, selectLibraryVersion } from './songsSlice';
+import { clipChecked, selectLibraryStatus, selectLibraryVersion } from './songsSlice';
 import { interpretSongRow } from './songTags';
 
 /** Returns `{libraryItemId, url}` when `libraryItemId` names a playable copy of the clip's song. */
@@ -33,18 +33,22 @@ function storeResolution(clip, { status, source }) {
     if (source && source.libraryItemId !== clip.libraryItemId) {
       dispatch(clipRelinked({ clipId: clip.id, libraryItemId: source.libraryItemId }));
     }
-    dispatch(clipChecked({ clipId: clip.id, status }));
+    // Each dispatch runs every mounted selector, and most checks change nothing.
+    if (selectLibraryStatus(getState(), clip.id) !== status) {
+      dispatch(clipChecked({ clipId: clip.id, status }));
+    }
   };
 }
 
 /**
  * Resolves with the URL of the clip's song, or null; it never rejects. A saved clip is relinked
- * when its song has a new ID, and its status is updated.
+ * when its song has a new ID, and its status is updated. Several calls can share one read of
+ * the permission through `permissionPromise`.
  */
-export function resolveClipUrl(clip) {
+export function resolveClipUrl(clip, permissionPromise) {
   return async (dispatch, getState, services) => {
     try {
-      if ((await dispatch(refreshMusicPermission())) !== 'granted') {
+      if ((await (permissionPromise ?? dispatch(refreshMusicPermission()))) !== 'granted') {
         dispatch(storeResolution(clip, { status: 'noPermission' }));
         return null;
       }

@@ -38,8 +38,12 @@ export const { permissionRead, libraryChanged, clipChanged, clipChecked, clipPla
 export const selectMusicPermission = state => state.songs.permission;
 export const selectLibraryVersion = state => state.songs.libraryVersion;
 
-/** Returns 'available', 'missing' or 'noPermission'. A clip is available until it is checked. */
+/** The result of the clip's last library check. A clip is available until it is checked. */
+export const selectLibraryStatus = (state, clipId) =>
+  state.songs.statusByClipId[clipId] ?? 'available';
+
+/** Returns 'available', 'missing' or 'noPermission'. An unreadable file counts as missing. */
 export function selectClipStatus(state, clipId) {
-  const status = state.songs.statusByClipId[clipId] ?? 'available';
+  const status = selectLibraryStatus(state, clipId);
   return status === 'available' && state.songs.playbackFailureByClipId[clipId] ? 'missing' : status;
 }

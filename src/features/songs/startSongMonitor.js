@@ -24,9 +24,11 @@ export function startSongMonitor(store, { musicLibrary, appLifecycle }) {
     const clips = Object.values(clipsById);
     const changedClips = clips.filter(clip => clip !== previousClipsById[clip.id]);
     changedClips.forEach(clip => store.dispatch(clipChanged({ clipId: clip.id })));
-    (hasLibraryChanged ? clips : changedClips).forEach(clip =>
-      store.dispatch(resolveClipUrl(clip)),
-    );
+    const uncheckedClips = hasLibraryChanged ? clips : changedClips;
+    if (uncheckedClips.length > 0) {
+      const permissionPromise = store.dispatch(refreshMusicPermission());
+      uncheckedClips.forEach(clip => store.dispatch(resolveClipUrl(clip, permissionPromise)));
+    }
   }
 
   const unsubscribeFunctions = [
