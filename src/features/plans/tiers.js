@@ -15,9 +15,12 @@ export function hasFeature(tier, feature) {
   return includesTier(tier, MINIMUM_TIER_BY_FEATURE[feature]);
 }
 
-/** The lowest tier above `currentTier` that removes `restriction`; undefined at the top tier. */
-export function findUpgradeTier(currentTier, restriction) {
-  const minimumTier = MINIMUM_TIER_BY_FEATURE[restriction] ?? 'pro';
+/**
+ * The lowest tier above `currentTier` that removes `restriction` and includes `cachedTier`, which
+ * after a lapse is the tier to renew. Undefined at the top tier.
+ */
+export function findUpgradeTier(currentTier, restriction, cachedTier) {
+  const minimumTier = getHigherTier(MINIMUM_TIER_BY_FEATURE[restriction] ?? 'pro', cachedTier);
   return TIERS.find(tier => !includesTier(currentTier, tier) && includesTier(tier, minimumTier));
 }
 

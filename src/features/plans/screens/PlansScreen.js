@@ -26,16 +26,14 @@ export function PlansScreen({ navigation, route }) {
   const entitlement = useSelector(selectEntitlement);
   const currentTier = useSelector(selectTier);
   const { status: productsStatus, products, loadProducts } = useProducts();
-  // After a lapse, the cached tier is the one to renew. It may lack the announcer, so that reason
-  // starts from 'free', which leaves the choice to findUpgradeTier.
-  const [pressedTier, setPressedTier] = useState(
-    reason === 'announcer' ? 'free' : entitlement.tier,
-  );
+  const [pressedTier, setPressedTier] = useState('free');
   const [hasSubscribed, setHasSubscribed] = useState(false);
 
   const findProduct = tier => products.find(product => product.tier === tier);
   const isUpgrade = tier => !includesTier(currentTier, tier);
-  const selectedTier = isUpgrade(pressedTier) ? pressedTier : findUpgradeTier(currentTier, reason);
+  const selectedTier = isUpgrade(pressedTier)
+    ? pressedTier
+    : findUpgradeTier(currentTier, reason, entitlement.tier);
   const { title, message } = getPlansHeadline(reason, entitlement);
 
   if (hasSubscribed && currentTier !== 'free') {
