@@ -1,12 +1,13 @@
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/theme';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
+import { useIsShortWindow } from './useIsShortWindow';
 
 /** Fills the remaining space with an empty, locked or error state. `children` are its actions. */
 export function EmptyState({ icon, title, message, children }) {
-  const isShortWindow = useWindowDimensions().height < 700;
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <Badge icon={icon} size={isShortWindow ? 64 : 96} />

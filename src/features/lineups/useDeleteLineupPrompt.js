@@ -1,22 +1,22 @@
 import { useDispatch } from 'react-redux';
 
-import { useDialog } from '../../components/DialogProvider';
+import { useDeletePrompt } from '../../components/useDeletePrompt';
 import { lineupDeleted } from '../records/recordsSlice';
 
 /** Returns `promptDeleteLineup(lineup, onDeleted?)`, which deletes `lineup` after confirmation. */
 export function useDeleteLineupPrompt() {
   const dispatch = useDispatch();
-  const showDialog = useDialog();
+  const showDeletePrompt = useDeletePrompt();
 
   return function promptDeleteLineup(lineup, onDeleted) {
     function deleteLineup() {
       dispatch(lineupDeleted({ lineupId: lineup.id }));
       onDeleted?.();
     }
-    showDialog({
-      title: `Delete ${lineup.name}?`,
+    showDeletePrompt({
+      name: lineup.name,
       message: 'Its players, their songs and any game in progress stay as they are.',
-      actions: [{ label: 'Delete', variant: 'danger', onPress: deleteLineup }],
+      onConfirm: deleteLineup,
     });
   };
 }

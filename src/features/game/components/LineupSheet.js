@@ -1,13 +1,12 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { BottomSheet } from '../../../components/BottomSheet';
 import { toastShown } from '../../../store/toastSlice';
 import { LineupList } from '../../lineups/components/LineupList';
-import { selectAddPlayerRestriction } from '../../plans/tierRules';
-import { useOpenPlans } from '../../plans/useOpenPlans';
 import { formatFullName } from '../../players/playerName';
+import { useAddPlayer } from '../../players/useAddPlayer';
 import { selectTeamPlayers } from '../../records/recordSelectors';
 import { SPORTS } from '../../sports/sports';
 import { playerBenched, playerIncluded, playersReordered } from '../activeGamesSlice';
@@ -24,8 +23,7 @@ import { LineupSheetArrivals } from './LineupSheetArrivals';
 /** Returns `openPlayerEditor()`. Players saved there join the game when this screen regains focus. */
 function useNewPlayerEditor(teamId) {
   const store = useStore();
-  const navigation = useNavigation();
-  const openPlans = useOpenPlans();
+  const addPlayer = useAddPlayer(teamId);
   const previousPlayerIdsRef = useRef(null);
 
   useFocusEffect(
@@ -47,14 +45,8 @@ function useNewPlayerEditor(teamId) {
   );
 
   return function openPlayerEditor() {
-    const state = store.getState();
-    const restriction = selectAddPlayerRestriction(state, teamId);
-    if (restriction) {
-      openPlans(restriction);
-      return;
-    }
-    previousPlayerIdsRef.current = selectTeamPlayers(state, teamId).map(player => player.id);
-    navigation.navigate('PlayerEditor', { teamId });
+    previousPlayerIdsRef.current = selectTeamPlayers(store.getState(), teamId).map(({ id }) => id);
+    addPlayer();
   };
 }
 

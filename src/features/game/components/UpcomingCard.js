@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { SlideIn } from '../../../components/SlideIn';
 import { SPACING } from '../../../theme/theme';
 import { PlayerAvatar } from '../../players/components/PlayerAvatar';
+import { formatJersey } from '../../players/playerName';
 import { formatBatterLabel } from '../gameText';
 import { useBatterIntro } from '../useBatterIntro';
 
@@ -12,7 +13,8 @@ import { useBatterIntro } from '../useBatterIntro';
 export function UpcomingCard({ label, player, isCompact }) {
   const { text, isProblem } = useBatterIntro(player);
   // A photo covers the avatar's jersey number.
-  const jerseySuffix = player.photoPath && player.jersey !== null ? ` · #${player.jersey}` : '';
+  const jerseySuffix =
+    player.photoPath && player.jersey !== null ? ` · ${formatJersey(player)}` : '';
 
   return (
     <Card

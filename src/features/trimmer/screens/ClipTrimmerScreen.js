@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -9,6 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useDiscardPrompt } from '../../../components/useDiscardPrompt';
+import { useIsShortWindow } from '../../../components/useIsShortWindow';
 import { SPACING } from '../../../theme/theme';
 import { returnClipSelection } from '../../songs/useClipSelection';
 import { MIN_LENGTH_SEC, getInitialRange, isSameRange } from '../clipRange';
@@ -19,9 +20,6 @@ import { SongSummary } from '../components/SongSummary';
 import { ZoomedBar } from '../components/ZoomedBar';
 import { useClipPreview } from '../useClipPreview';
 import { useTrimmer } from '../useTrimmer';
-
-// In a shorter window, the regular spacing pushes the length field below the footer.
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 /** Goes back to the picker if it is in the stack, after `onBeforeClose`; otherwise pushes it. */
 function showSongPicker(navigation, clipRequest, onBeforeClose) {
@@ -62,7 +60,8 @@ function UnusableSong({ header, clip, clipRequest }) {
 function ClipEditor({ header, clip, clipRequest }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  // In a short window, the regular spacing pushes the length field below the footer.
+  const isCompact = useIsShortWindow();
   const trimmer = useTrimmer(clip);
   const draftClip = { ...clip, ...trimmer.range };
   const preview = useClipPreview(draftClip, trimmer);
